@@ -1,0 +1,75 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyCookie from '@fastify/cookie';
+import fastifyCors from '@fastify/cors';
+import fastifyHelmet from '@fastify/helmet';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Dependencies } from './dependencies';
+import { NotFoundError } from './errors';
+import { features } from './features';
+import { registerAccessControl } from './http/access';
+import { handleError } from './http/error-handler';
+import { registerOfficeFiles } from './http/office-files';
+
+const DEFAULT_BODY_LIMIT = 64 * 1024;
+
+export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
+  const { settings } = dependencies;
+  const logger: FastifyBaseLogger = dependencies.logger;
+  const app = fastify({
+    loggerInstance: logger,
+    // Fastify's own request lines hold the URL, whose query can be personal data.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: DEFAULT_BODY_LIMIT,
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    frameworkErrors: handleError,
+  });
+  app.decorate('endpoints', []);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new NotFoundError('page');
+  });
+  app.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body),
+  );
+
+  await app.register(fastifyHelmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        frameSrc: ['blob:'],
+        upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null,
+      },
+    },
+  });
+  if (settings.CORS_ORIGINS.length > 0) {
+    await app.register(fastifyCors, {
+      origin: settings.CORS_ORIGINS,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      maxAge: 7200,
+    });
+  }
+  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(fastifyCookie);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info({ method, route: routeOptions.url, status: reply.statusCode, durationMs });
+    done();
+  });
+  registerAccessControl(app, dependencies);
+
+  for (const registerRoutes of features.flatMap((feature) => feature.routes ?? [])) {
+    registerRoutes(app, dependencies);
+  }
+  await registerOfficeFiles(app);
+  return app;
+}

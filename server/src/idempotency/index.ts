@@ -1,0 +1,4 @@
+import type { Feature } from '../feature';
+import { registerIdempotencyRoutes } from './routes';
+
+export const idempotencyFeature: Feature = { routes: [registerIdempotencyRoutes] };

@@ -1,0 +1,74 @@
+import type { Database } from '../database/connection';
+import type { Dependencies, TransactionScope } from '../dependencies';
+import { NotFoundError, RefusalError } from '../errors';
+import { createId } from '../ids';
+import type { AccountValue } from './tables';
+
+/** Refuses a PFA that is inactive or has no opening price. `field` names the form field. */
+export async function assertPfaSelectable(
+  db: Database,
+  pfaId: string,
+  field = 'pfaId',
+): Promise<void> {
+  const pfa = await db.selectFrom('pfas').selectAll().where('id', '=', pfaId).executeTakeFirst();
+  if (pfa?.isActive && pfa.latestPriceId) return;
+  throw new RefusalError('pfa_unavailable', 'Choose a pension fund administrator from the list.', {
+    field,
+  });
+}
+
+export async function openAccount(
+  { db, clock }: Dependencies,
+  account: { ownerUserId: string; pfaId: string; childId?: string },
+): Promise<string> {
+  await assertPfaSelectable(db, account.pfaId);
+  const id = createId();
+  await db
+    .insertInto('accounts')
+    .values({ ...account, id, createdAt: clock.now() })
+    .execute();
+  return id;
+}
+
+/** The member's own account, which exists once KYC has been submitted. */
+export function findOwnAccount(db: Database, memberId: string): Promise<AccountValue | undefined> {
+  return db
+    .selectFrom('accountValues')
+    .selectAll()
+    .where('ownerUserId', '=', memberId)
+    .where('childId', 'is', null)
+    .executeTakeFirst();
+}
+
+export function getAccount(db: Database, accountId: string): Promise<AccountValue> {
+  return db
+    .selectFrom('accountValues')
+    .selectAll()
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow(() => new NotFoundError('account'));
+}
+
+/** The account, if it is the member's own or their child's. */
+export async function getOwnedAccount(
+  db: Database,
+  memberId: string,
+  accountId: string,
+): Promise<AccountValue> {
+  const account = await getAccount(db, accountId);
+  if (account.ownerUserId !== memberId) throw new NotFoundError('account');
+  return account;
+}
+
+/** Blocks every other posting to the account until the transaction ends, then reads the account. */
+export async function lockAccount(
+  { db }: TransactionScope,
+  accountId: string,
+): Promise<AccountValue> {
+  await db
+    .selectFrom('accounts')
+    .select('id')
+    .where('id', '=', accountId)
+    .forNoKeyUpdate()
+    .execute();
+  return getAccount(db, accountId);
+}

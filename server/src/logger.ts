@@ -1,0 +1,31 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export interface LoggedError {
+  type: string;
+  message: string;
+  code?: unknown;
+  constraint?: unknown;
+  stack: string;
+}
+
+/** Drivers quote the offending value in their messages, and mail servers name the recipient. */
+function redactValues(message: string): string {
+  return message.replace(/"[^"]*"|\S+@\S+|\d{6,}/g, '[redacted]');
+}
+
+/** Keeps only the parts of `error` that cannot hold a secret or personal data. */
+export function toLoggedError(error: unknown): LoggedError {
+  if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
+  const stackLines = error.stack?.split('\n') ?? [];
+  return {
+    type: error.name,
+    message: redactValues(error.message),
+    code: 'code' in error ? error.code : undefined,
+    constraint: 'constraint' in error ? error.constraint : undefined,
+    stack: stackLines.filter((line) => line.startsWith('    at ')).join('\n'),
+  };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { err: toLoggedError } }, destination);
+}
