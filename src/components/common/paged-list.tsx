@@ -1,0 +1,44 @@
+import type { Page } from '@rumbu/contract';
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useMemo, type ReactNode } from 'react';
+import { ErrorBanner } from '@/components/ui';
+import { LoadingView, QueryFallback, RefreshErrorBanner } from './query-view';
+import { RowList, type RowListProps } from './row-list';
+
+interface PagedListProps<Item> extends Pick<
+  RowListProps<Item>,
+  'renderRow' | 'getGroupTitle' | 'header' | 'empty'
+> {
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+}
+
+/** A `RowList` over a paged query, with its loading, error, refresh and next-page states. */
+export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
+  const { query, header, empty, ...listProps } = props;
+  const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  return (
+    <RowList
+      {...listProps}
+      items={items}
+      header={
+        <>
+          {header}
+          {!isFetchNextPageError && <RefreshErrorBanner query={query} />}
+        </>
+      }
+      empty={data ? empty : <QueryFallback query={query} />}
+      footer={
+        isFetchNextPageError && !isFetching ? (
+          <ErrorBanner error={query.error} onRetry={fetchNextPage} />
+        ) : (
+          query.isFetchingNextPage && <LoadingView />
+        )
+      }
+      onRefresh={query.refetch}
+      onEndReached={() => {
+        if (hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
+      }}
+    />
+  );
+}

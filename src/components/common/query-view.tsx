@@ -1,0 +1,55 @@
+import { ApiError, getErrorMessage } from '@rumbu/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { ErrorBanner, getErrorIcon, MessageView } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
+
+export interface QueryState<Data> {
+  data: Data | undefined;
+  error: unknown;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+export function LoadingView(): ReactNode {
+  return <ActivityIndicator aria-label="Loading" size={32} style={styles.spinner} />;
+}
+
+/** The spinner, or the error with Retry, for a query that has no data yet. */
+export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactNode {
+  if (!query.error) return <LoadingView />;
+  return (
+    <MessageView
+      icon={getErrorIcon(query.error)}
+      tone="danger"
+      title={getErrorMessage(query.error)}
+      action={{ label: 'Retry', isBusy: query.isFetching, onPress: () => void query.refetch() }}
+    />
+  );
+}
+
+/** Says that shown data could not be refreshed. The offline banner already covers a lost connection. */
+export function RefreshErrorBanner({ query }: { query: QueryState<unknown> }): ReactNode {
+  const isOffline = query.error instanceof ApiError && query.error.kind === 'network';
+  if (query.data === undefined || isOffline) return null;
+  return <ErrorBanner error={query.error} onRetry={query.refetch} />;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's loading, error and loaded states. */
+export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
+  if (query.data === undefined) return <QueryFallback query={query} />;
+  return (
+    <>
+      <RefreshErrorBanner query={query} />
+      {children(query.data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: SPACE[8] } });

@@ -1,0 +1,28 @@
+import { ApiError, getErrorMessage } from '@rumbu/contract';
+import type { ReactNode } from 'react';
+import { Banner } from './banner';
+import type { IconName } from './icon';
+
+export function getErrorIcon(error: unknown): IconName {
+  return error instanceof ApiError && error.kind === 'network' ? 'wifi-off' : 'alert-circle';
+}
+
+/** Shows why an action failed, or nothing without an error. A refusal gets no Retry: it would repeat. */
+export function ErrorBanner({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry?: () => unknown;
+}): ReactNode {
+  if (!error) return null;
+  const isRefusal = error instanceof ApiError && error.kind === 'refused';
+  return (
+    <Banner
+      tone="danger"
+      icon={getErrorIcon(error)}
+      message={getErrorMessage(error)}
+      action={onRetry && !isRefusal ? { label: 'Retry', onPress: onRetry } : undefined}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text, type TextTone } from './text';
+
+interface FigureProps {
+  label: string;
+  value: string;
+  size?: 'display' | 'figure' | 'title' | 'section';
+  tone?: TextTone;
+  style?: StyleProp<ViewStyle>;
+}
+
+const LONG_VALUE_LENGTH = 14;
+const SMALLER_SIZES = {
+  display: 'figure',
+  figure: 'title',
+  title: 'section',
+  section: 'section',
+} as const;
+
+/** A label over a number. A long number takes the next size down, so that it stays on one line. */
+export function Figure({
+  label,
+  value,
+  size = 'section',
+  tone = 'text',
+  style,
+}: FigureProps): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
+      <Text variant="label" tone={tone === 'onGradient' ? tone : 'muted'}>
+        {label}
+      </Text>
+      <Text variant={value.length >= LONG_VALUE_LENGTH ? SMALLER_SIZES[size] : size} tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { IconButton } from './icon-button';
+import { TextField, type TextFieldProps } from './text-field';
+
+const MAX_SEARCH_LENGTH = 100;
+
+export function SearchField(props: TextFieldProps): ReactNode {
+  const clearButton = (
+    <IconButton icon="x" label="Clear search" tone="muted" onPress={() => props.onChange('')} />
+  );
+  return (
+    <TextField
+      isLabelHidden
+      icon="search"
+      inputMode="search"
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxLength={MAX_SEARCH_LENGTH}
+      trailing={props.value !== '' && clearButton}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { Tone } from '@rumbu/contract/design';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { CORNER, ELEVATION, SPACE } from '@/constants/tokens';
+import { usePalette } from '@/contexts/appearance';
+import { Banner, type BannerProps } from './banner';
+
+function ToastCard(props: BannerProps): ReactNode {
+  return (
+    <View style={[styles.toast, { backgroundColor: usePalette().card }]}>
+      <Banner {...props} />
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({ props }: ToastConfigParams<BannerProps>) => <ToastCard {...props} />,
+};
+
+/** A short confirmation. A result that matters must also stay on the screen. */
+export function showNotice(message: string, tone: Tone = 'success'): void {
+  Toast.show({ type: 'notice', visibilityTime: 3000, props: { message, tone } });
+}
+
+export function NoticeHost(): ReactNode {
+  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACE[2]} />;
+}
+
+const styles = StyleSheet.create({
+  toast: { width: '92%', maxWidth: 420, borderRadius: CORNER.field, boxShadow: ELEVATION.raised },
+});

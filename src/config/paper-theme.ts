@@ -1,0 +1,35 @@
+import type { Palette } from '@rumbu/contract/design';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  const { card, tones } = palette;
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: tones.primary.color,
+      onPrimary: palette.onPrimary,
+      primaryContainer: tones.primary.tint,
+      onPrimaryContainer: tones.primary.color,
+      background: palette.page,
+      onBackground: palette.text,
+      surface: card,
+      onSurface: palette.text,
+      surfaceVariant: palette.inset,
+      onSurfaceVariant: palette.muted,
+      outline: palette.fieldBorder,
+      outlineVariant: palette.hairline,
+      error: tones.danger.color,
+      backdrop: palette.backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: card,
+        level2: card,
+        level3: card,
+        level4: card,
+        level5: card,
+      },
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import * as SecureStore from 'expo-secure-store';
+import type { SecretStore } from '../types';
+
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export const secrets: SecretStore = {
+  getSecret: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setSecret: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  deleteSecret: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};

@@ -1,0 +1,32 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Sharing } from '../types';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+/** Deletes the previously shared file, so that personal documents do not accumulate in the cache. */
+function createSharedFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, 'outgoing');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, fileName);
+}
+
+export const sharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  async sharePdf(html, fileName) {
+    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    const file = createSharedFile(fileName);
+    await new File(uri).move(file);
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+  async shareFile(content, fileName, mimeType) {
+    const file = createSharedFile(fileName);
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+};
