@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerHomeRoutes } from './routes';
 
-export const homeFeature: Feature = {};
+export const homeFeature: Feature = { routes: [registerHomeRoutes] };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerTransactionRoutes } from './routes';
 
-export const transactionsFeature: Feature = {};
+export const transactionsFeature: Feature = { routes: [registerTransactionRoutes] };

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { TabDefinition } from '@/components/common/tab-bar';
+import { TabNavigator } from '@/components/common/tab-navigator';
+import { BellButton } from '@/components/notifications/bell-button';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import { homeQuery } from '@/services/home';
+
+const TABS: TabDefinition[] = [{ name: 'home', label: 'Home', icon: 'home' }];
+
+export default function MemberTabsLayout(): ReactNode {
+  const { data: home } = useScreenQuery(homeQuery);
+  return (
+    <TabNavigator
+      tabs={TABS}
+      mainAction={{ label: 'Add Fund', onPress: () => router.push('/add-fund') }}
+      topBarAction={<BellButton unreadCount={home?.unreadCount} />}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { defineEndpoint } from '../endpoint';
+import { amountSchema, kycStatusSchema } from '../schemas';
+import { accountFiguresSchema } from './accounts';
+import { transactionSchema } from './transactions';
+
+export const homeSchema = z.object({
+  /** Null until the member has submitted KYC. */
+  account: accountFiguresSchema.nullable(),
+  recentTransactions: z.array(transactionSchema),
+  children: z.object({ count: z.number(), totalValue: amountSchema }),
+  kycStatus: kycStatusSchema,
+  bankAccountStatus: kycStatusSchema,
+  unreadCount: z.number(),
+});
+export type Home = z.infer<typeof homeSchema>;
+
+export const homeApi = {
+  getHome: defineEndpoint({
+    method: 'GET',
+    path: '/home',
+    summary: "Get everything that the member's Home shows",
+    access: ['member'],
+    response: homeSchema,
+  }),
+};

@@ -1,0 +1,15 @@
+import { accountsApi } from '@rumbu/contract/api/accounts';
+import { homeApi } from '@rumbu/contract/api/home';
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../dependencies';
+import { registerRoute } from '../http/route';
+import { listOpenAccounts } from './accounts';
+import { getHome } from './summary';
+
+export function registerHomeRoutes(app: FastifyInstance, dependencies: Dependencies): void {
+  registerRoute(app, homeApi.getHome, ({ actor }) => getHome(dependencies, actor.userId));
+
+  registerRoute(app, accountsApi.listAccounts, async ({ actor }) => ({
+    accounts: await listOpenAccounts(dependencies.db, actor.userId),
+  }));
+}

@@ -1,0 +1,61 @@
+import { formatDate, formatNaira, formatSignedNaira } from '@rumbu/contract';
+import type { AccountFigures } from '@rumbu/contract/api/accounts';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Figure, HeadlineCard, IconButton, Inline, Text } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
+import { usePalette } from '@/contexts/appearance';
+import { useAmountMask } from '@/hooks/use-amount-mask';
+import { usePreference } from '@/hooks/use-preference';
+
+export function ValueCard({ account }: { account: AccountFigures }): ReactNode {
+  const { onGradient } = usePalette();
+  const [areAmountsHidden, setAreAmountsHidden] = usePreference('areAmountsHidden');
+  const maskAmounts = useAmountMask();
+  return (
+    <HeadlineCard>
+      <View>
+        <Figure
+          label="Total value"
+          value={maskAmounts(formatNaira(account.totalValue))}
+          size="display"
+          tone="onGradient"
+          style={styles.totalValue}
+        />
+        <Text variant="caption" tone="onGradient">
+          {account.pfaName} · valued {formatDate(account.priceDate)}
+        </Text>
+      </View>
+      <View style={[styles.divider, { backgroundColor: onGradient }]} />
+      <Inline>
+        <Figure
+          label="Balance"
+          value={maskAmounts(formatNaira(account.balance))}
+          tone="onGradient"
+          style={styles.smallFigure}
+        />
+        <Figure
+          label="Growth"
+          value={maskAmounts(formatSignedNaira(account.growth))}
+          tone="onGradient"
+          style={styles.smallFigure}
+        />
+      </Inline>
+      <View style={styles.hideSwitch}>
+        <IconButton
+          icon={areAmountsHidden ? 'eye-off' : 'eye'}
+          label={areAmountsHidden ? 'Show amounts' : 'Hide amounts'}
+          tone="onGradient"
+          onPress={() => setAreAmountsHidden(!areAmountsHidden)}
+        />
+      </View>
+    </HeadlineCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  totalValue: { gap: SPACE[1] },
+  divider: { height: StyleSheet.hairlineWidth, opacity: 0.3, marginVertical: SPACE[1] },
+  smallFigure: { flexGrow: 1 },
+  hideSwitch: { position: 'absolute', top: SPACE[1], right: SPACE[2] },
+});

@@ -1,0 +1,15 @@
+import { formatNaira, MIN_CONTRIBUTION } from '@rumbu/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { MessageView } from '@/components/ui';
+
+export function NoTransactions(): ReactNode {
+  return (
+    <MessageView
+      icon="inbox"
+      title="No transactions yet – add funds"
+      message={`You can start with as little as ${formatNaira(MIN_CONTRIBUTION)}.`}
+      action={{ label: 'Make a contribution', onPress: () => router.push('/add-fund') }}
+    />
+  );
+}

@@ -1,0 +1,7 @@
+import { openURL } from 'expo-linking';
+import { showNotice } from '@/components/ui';
+
+/** Opens `url` in another app, and tells the user when the phone has none for it. */
+export function openExternalLink(url: string): void {
+  openURL(url).catch(() => showNotice('No app on this phone can open that.', 'danger'));
+}
