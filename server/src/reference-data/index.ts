@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerReferenceDataRoutes } from './routes';
 
-export const referenceDataFeature: Feature = {};
+export const referenceDataFeature: Feature = { routes: [registerReferenceDataRoutes] };
