@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerReportRoutes } from './routes';
 
-export const reportsFeature: Feature = {};
+export const reportsFeature: Feature = { routes: [registerReportRoutes] };
