@@ -1,0 +1,53 @@
+import { addCalendarMonths, toLocalDate } from '@rumbu/contract';
+import type { PersonalDetails } from '@rumbu/contract/api/auth';
+import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
+import { MINIMUM_MEMBER_AGE } from '@rumbu/contract/rules/sign-in';
+import type { ReactNode } from 'react';
+import { CalendarField, EmailField, TextField } from '@/components/ui';
+
+interface PersonalDetailsFieldsProps {
+  bindField: (name: keyof PersonalDetails) => FieldBinding<string>;
+  /** Pass false when an agent types a member's details, so the phone does not offer the agent's. */
+  hasAutofill?: boolean;
+  emailHelp?: string;
+}
+
+export function PersonalDetailsFields({
+  bindField,
+  hasAutofill = true,
+  emailHelp,
+}: PersonalDetailsFieldsProps): ReactNode {
+  const latestDateOfBirth = addCalendarMonths(toLocalDate(new Date()), -12 * MINIMUM_MEMBER_AGE);
+  return (
+    <>
+      <TextField
+        label="Full name"
+        icon="user"
+        help="As it appears on the national ID."
+        autoCapitalize="words"
+        autoCorrect={false}
+        autoComplete={hasAutofill ? 'name' : 'off'}
+        {...bindField('fullName')}
+      />
+      <EmailField
+        label="Email"
+        help={emailHelp}
+        autoComplete={hasAutofill ? 'email' : 'off'}
+        {...bindField('email')}
+      />
+      <TextField
+        label="Phone number"
+        icon="phone"
+        inputMode="tel"
+        autoComplete={hasAutofill ? 'tel' : 'off'}
+        {...bindField('phone')}
+      />
+      <CalendarField
+        label="Date of birth"
+        maxDate={latestDateOfBirth}
+        autoComplete={hasAutofill ? 'birthdate-full' : 'off'}
+        {...bindField('dateOfBirth')}
+      />
+    </>
+  );
+}
