@@ -70,6 +70,9 @@ create table transactions (
   amount numeric(20, 2) not null check (amount >= 0),
   fee numeric(20, 2) not null default 0 check (fee >= 0),
   units numeric(24, 6) not null check (units >= 0),
+  -- Signed. Their sums are the account's running totals.
+  paid_in_change numeric(20, 2) not null,
+  withdrawn_change numeric(20, 2) not null default 0,
   pfa_id uuid not null,
   price_id uuid not null,
   price numeric(14, 4) not null,

@@ -1,37 +1,9 @@
 import { addDays } from 'date-fns';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
-import { postContribution } from '../../dev/factories/contributions';
-import { createPfa, publishTodaysPrice } from '../../dev/factories/pfas';
-import { createMember } from '../../dev/factories/users';
-import { runInTransaction } from '../../server/src/dependencies';
-import { getAccount } from '../../server/src/ledger/accounts';
 import { getClearedFunds } from '../../server/src/ledger/clearing';
-import { reverseTransaction } from '../../server/src/ledger/reversals';
-import { postPfaTransfer } from '../../server/src/ledger/transfers';
-import { postWithdrawal } from '../../server/src/ledger/withdrawals';
 import { test } from '../support/api-test';
-
-/** An account at a PFA priced at 3.0000, with the ledger's operations bound to it. */
-async function createLedgerAccount({ dependencies, db }) {
-  const pfa = await createPfa(dependencies, { price: '3.0000' });
-  const { accountId } = await createMember(dependencies, { pfaId: pfa.id });
-  const runScoped = (work) => runInTransaction(dependencies, work);
-  return {
-    getValue: () => getAccount(db, accountId),
-    publishPrice: (price) => publishTodaysPrice(dependencies, pfa.id, price),
-    postContribution: (amount, options?) =>
-      postContribution(dependencies, accountId, amount, options),
-    postWithdrawal: (amount) =>
-      runScoped((scope) => postWithdrawal(scope, { accountId, amount, sourceReference: 'Bank' })),
-    postReversal: (transactionId, amount?) =>
-      runScoped((scope) => reverseTransaction(scope, { transactionId, amount, reason: 'Refund' })),
-    async postTransfer(price) {
-      const target = await createPfa(dependencies, { price });
-      return runScoped((scope) => postPfaTransfer(scope, accountId, target.id));
-    },
-  };
-}
+import { createLedgerAccount } from '../support/ledger-account';
 
 describe('contributions', () => {
   test('value and growth follow the latest price', async ({ stack }) => {

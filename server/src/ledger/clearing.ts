@@ -36,7 +36,10 @@ const selectClearingTotals = definePreparedStatement<
        ) as cleared_at
      from transactions as credit
      left join (
-       select reversed_transaction_id, sum(amount) as amount, sum(units) as units
+       select
+         reversed_transaction_id,
+         sum(amount) as amount,
+         -sum((select sum(units) from ledger_entries where transaction_id = transactions.id)) as units
        from transactions where account_id = $accountId and reversed_transaction_id is not null
        group by reversed_transaction_id
      ) as reversal on reversal.reversed_transaction_id = credit.id

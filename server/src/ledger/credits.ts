@@ -35,11 +35,11 @@ export const POST_CREDIT_CTES = `
   ),
   posted_credit as (
     insert into transactions (
-      id, reference, account_id, kind, direction, contribution_type, amount, fee, units,
-      pfa_id, price_id, price, source_reference, recorded_by_agent_id, clears_at, created_at
+      id, reference, account_id, kind, direction, contribution_type, amount, fee, paid_in_change,
+      units, pfa_id, price_id, price, source_reference, recorded_by_agent_id, clears_at, created_at
     )
     select
-      credit_input.id, reference, account_id, kind, 'in', contribution_type, amount, fee,
+      credit_input.id, reference, account_id, kind, 'in', contribution_type, amount, fee, amount,
       round(amount::numeric(40, 20) / price, 6), pfas.id, unit_prices.id, price,
       source_reference, recorded_by_agent_id, clears_at, credit_input.created_at
     -- Outer joins: an unknown account must violate a constraint, not drop the credit.

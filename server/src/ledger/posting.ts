@@ -16,7 +16,7 @@ type TransactionDetails = Pick<
   | 'sourceReference'
   | 'reversedTransactionId'
   | 'reversalReason'
->;
+> & { id?: string };
 
 export interface Posting {
   transaction: TransactionDetails;
@@ -40,13 +40,17 @@ export async function writePosting(
   const sign = direction === 'in' ? 1 : -1;
   const unitsChange = toUnits(new Decimal(units).times(sign));
   const valueChange = toAmount(new Decimal(posting.marketValue ?? amount).times(sign));
+  const paidInChange = toAmount(posting.paidInChange ?? '0');
+  const withdrawnChange = toAmount(posting.withdrawnChange ?? '0');
   const createdAt = clock.now();
 
   const transaction = await db
     .insertInto('transactions')
     .values({
       ...posting.transaction,
-      id: createId(),
+      id: posting.transaction.id ?? createId(),
+      paidInChange,
+      withdrawnChange,
       reference: createTransactionReference(),
       accountId,
       pfaId,
@@ -77,8 +81,8 @@ export async function writePosting(
     .updateTable('accounts')
     .set({
       units: sql`units + ${unitsChange}`,
-      paidIn: sql`paid_in + ${toAmount(posting.paidInChange ?? '0')}`,
-      withdrawn: sql`withdrawn + ${toAmount(posting.withdrawnChange ?? '0')}`,
+      paidIn: sql`paid_in + ${paidInChange}`,
+      withdrawn: sql`withdrawn + ${withdrawnChange}`,
     })
     .where('id', '=', accountId)
     .execute();

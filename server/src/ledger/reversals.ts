@@ -1,14 +1,18 @@
 import { Decimal, formatNaira, sumAmounts, toAmount } from '@rumbu/contract';
 import type { Database } from '../database/connection';
 import type { TransactionScope } from '../dependencies';
-import { ConflictError, NotFoundError, RefusalError } from '../errors';
-import { lockAccount } from './accounts';
+import { ConflictError, RefusalError } from '../errors';
+import { notifyUser } from '../notifications/notify';
+import { getAccount, lockAccount } from './accounts';
+import { getTransaction, selectHistory, type RestatedTransaction } from './history';
 import { writePosting } from './posting';
+import { calculateReversalShare } from './reversal-share';
 import type { AccountValue, LedgerTransaction } from './tables';
-import { getUnitConversionFactor } from './transfers';
-import { convertAmountToUnits, convertUnitsToAmount, toUnits } from './units';
+import { convertUnitsToAmount, isWithinRounding } from './units';
 
 export interface ReversalRequest {
+  /** The id to give the reversal. */
+  id?: string;
   transactionId: string;
   /** Shown to the member. */
   reason: string;
@@ -26,18 +30,6 @@ export class InsufficientUnitsError extends ConflictError {
   }
 }
 
-type OriginalTransaction = LedgerTransaction & { correctedPrice: string };
-
-function getOriginalTransaction(db: Database, transactionId: string): Promise<OriginalTransaction> {
-  return db
-    .selectFrom('transactions')
-    .innerJoin('unitPrices', 'unitPrices.id', 'transactions.priceId')
-    .selectAll('transactions')
-    .select('unitPrices.price as correctedPrice')
-    .where('transactions.id', '=', transactionId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('transaction'));
-}
-
 export async function getReversedAmount(db: Database, transactionId: string): Promise<string> {
   const reversals = await db
     .selectFrom('transactions')
@@ -47,42 +39,31 @@ export async function getReversedAmount(db: Database, transactionId: string): Pr
   return sumAmounts(reversals.map((reversal) => reversal.amount));
 }
 
-/** The amount, fee and units to reverse. Parts round cumulatively, so they add up to the whole. */
 async function calculateShare(
   db: Database,
-  original: OriginalTransaction,
+  original: RestatedTransaction,
   requestedAmount: string | undefined,
 ): Promise<{ amount: string; fee: string; units: string }> {
-  const reversedAmount = await getReversedAmount(db, original.id);
-  const remaining = Decimal.sub(original.amount, reversedAmount);
+  const remaining = Decimal.sub(original.amount, await getReversedAmount(db, original.id));
   if (remaining.isZero()) {
     throw new ConflictError('already_reversed', 'This transaction has already been reversed.');
   }
   const amount = requestedAmount ?? toAmount(remaining);
   if (remaining.lessThan(amount) || new Decimal(amount).lessThanOrEqualTo(0)) {
-    const message = `Enter an amount up to ${formatNaira(toAmount(remaining))}.`;
+    const message = `Enter an amount above zero and up to ${formatNaira(toAmount(remaining))}.`;
     throw new RefusalError('invalid_reversal_amount', message, { field: 'amount' });
   }
-
-  function prorate(whole: string, decimalPlaces: number): Decimal {
-    const roundPart = (part: Decimal | string): Decimal =>
-      Decimal.mul(whole, part).dividedBy(original.amount).toDecimalPlaces(decimalPlaces);
-    return roundPart(Decimal.add(reversedAmount, amount)).minus(roundPart(reversedAmount));
-  }
-
-  const originalUnits =
-    original.direction === 'in'
-      ? convertAmountToUnits(original.amount, original.correctedPrice)
-      : original.units;
-  const units = prorate(originalUnits, 6).times(await getUnitConversionFactor(db, original));
-  return { amount, fee: toAmount(prorate(original.fee, 2)), units: toUnits(units) };
+  const laterTransactions = await selectHistory(db)
+    .where('accountId', '=', original.accountId)
+    .where('sequenceNumber', '>', original.sequenceNumber)
+    .where('kind', 'in', ['transferOut', 'transferIn', 'reversal'])
+    .execute();
+  return { amount, ...calculateReversalShare(original, laterTransactions, amount) };
 }
 
-/** A difference from the holding worth less than half a kobo is rounding: the whole holding goes. */
 function limitToHolding(account: AccountValue, units: string): string {
-  const remainder = Decimal.sub(account.units, units);
-  if (new Decimal(convertUnitsToAmount(remainder, account.price)).isZero()) return account.units;
-  if (remainder.isNegative()) throw new InsufficientUnitsError();
+  if (isWithinRounding(account.units, units, account.price)) return account.units;
+  if (new Decimal(units).greaterThan(account.units)) throw new InsufficientUnitsError();
   return units;
 }
 
@@ -91,10 +72,10 @@ export async function reverseTransaction(
   scope: TransactionScope,
   request: ReversalRequest,
 ): Promise<LedgerTransaction> {
-  const { accountId } = await getOriginalTransaction(scope.db, request.transactionId);
+  const { accountId } = await getTransaction(scope.db, request.transactionId);
   const account = await lockAccount(scope, accountId);
   // Read again under the lock, which a price correction may have held.
-  const original = await getOriginalTransaction(scope.db, request.transactionId);
+  const original = await getTransaction(scope.db, request.transactionId);
   if (original.kind === 'reversal' || original.kind.startsWith('transfer')) {
     throw new RefusalError('not_reversible', 'Transfers and reversals cannot be reversed.');
   }
@@ -105,6 +86,7 @@ export async function reverseTransaction(
   const amount = new Decimal(share.amount);
   const transaction = {
     ...share,
+    id: request.id,
     units,
     kind: 'reversal',
     sourceReference: original.reference,
@@ -130,4 +112,25 @@ export async function reverseTransaction(
     },
     paidInChange: amount.negated(),
   });
+}
+
+/** Reverses a contribution or a reward, and tells the account's owner why. */
+export async function reverseCreditAndNotify(
+  scope: TransactionScope,
+  request: ReversalRequest,
+): Promise<LedgerTransaction> {
+  const { kind, reference } = await getTransaction(scope.db, request.transactionId);
+  if (kind === 'withdrawal') {
+    throw new RefusalError('not_reversible', 'A withdrawal is undone by rejecting it.');
+  }
+  const reversal = await reverseTransaction(scope, request);
+  const { ownerUserId } = await getAccount(scope.db, reversal.accountId);
+  await notifyUser(scope, {
+    userId: ownerUserId,
+    subject: 'transaction',
+    subjectId: reversal.id,
+    title: 'A payment was reversed',
+    body: `${formatNaira(reversal.amount)} of payment ${reference} was reversed. Reason: ${request.reason}`,
+  });
+  return reversal;
 }

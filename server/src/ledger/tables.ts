@@ -41,6 +41,8 @@ export interface TransactionTable {
   fee: Generated<string>;
   /** As posted. A price correction appends entries and leaves `units` and `price` unchanged. */
   units: string;
+  paidInChange: string;
+  withdrawnChange: Generated<string>;
   pfaId: string;
   priceId: string;
   price: string;

@@ -1,5 +1,4 @@
 import { Decimal } from '@rumbu/contract';
-import type { Database } from '../database/connection';
 import type { TransactionScope } from '../dependencies';
 import { ConflictError } from '../errors';
 import { assertPfaSelectable, getAccount, lockAccount } from './accounts';
@@ -49,29 +48,4 @@ export async function postPfaTransfer(
     houseEntries: { transfers: new Decimal(amount).negated() },
   });
   return { transferOut, transferIn };
-}
-
-/** How many of today's units one unit of `transaction` became, through the transfers after it. */
-export async function getUnitConversionFactor(
-  db: Database,
-  transaction: Pick<LedgerTransaction, 'accountId' | 'sequenceNumber'>,
-): Promise<Decimal> {
-  const legs = await db
-    .selectFrom('transactions')
-    .innerJoin('unitPrices', 'unitPrices.id', 'transactions.priceId')
-    .select(['kind', 'amount', 'units', 'unitPrices.price'])
-    .where('accountId', '=', transaction.accountId)
-    .where('sequenceNumber', '>', transaction.sequenceNumber)
-    .where('kind', 'in', ['transferOut', 'transferIn'])
-    .execute();
-
-  let factor = new Decimal(1);
-  for (const { kind, amount, units, price } of legs) {
-    // A price correction changes the units that a transferIn bought, not those a transferOut sold.
-    const tradedUnits = kind === 'transferIn' ? convertAmountToUnits(amount, price) : units;
-    const effectivePrice = new Decimal(amount).isZero() ? price : Decimal.div(amount, tradedUnits);
-    factor =
-      kind === 'transferOut' ? factor.times(effectivePrice) : factor.dividedBy(effectivePrice);
-  }
-  return factor;
 }

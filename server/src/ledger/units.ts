@@ -11,3 +11,8 @@ export function convertAmountToUnits(amount: string, price: string): string {
 export function convertUnitsToAmount(units: Decimal | string, price: string): string {
   return toAmount(new Decimal(units).times(price));
 }
+
+/** True when the two unit counts differ by less than half a kobo's worth, which is rounding. */
+export function isWithinRounding(units: string, otherUnits: string, price: string): boolean {
+  return new Decimal(convertUnitsToAmount(Decimal.sub(units, otherUnits), price)).isZero();
+}
