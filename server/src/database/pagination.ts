@@ -36,11 +36,17 @@ export async function fetchPage<
     );
   }
   const rows: Row[] = await pageQuery.limit(limit + 1).execute();
+  return toPage(rows, limit, (row) => `${row.createdAt.toISOString()}_${row.id}`);
+}
+
+/** Builds a page from up to `limit + 1` rows. The extra row shows that another page follows. */
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  getCursor: (row: Row) => string,
+): Page<Row> {
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: lastRow ? `${lastRow.createdAt.toISOString()}_${lastRow.id}` : null,
-  };
+  return { items: rows.slice(0, limit), nextCursor: lastRow ? getCursor(lastRow) : null };
 }
 
 export function mapPage<Row, Item>(page: Page<Row>, toItem: (row: Row) => Item): Page<Item> {

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerPriceRoutes } from './routes';
 
-export const pricesFeature: Feature = {};
+export const pricesFeature: Feature = { routes: [registerPriceRoutes] };
