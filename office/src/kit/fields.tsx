@@ -1,0 +1,181 @@
+import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
+import { useId, type ComponentProps, type ReactNode } from 'react';
+
+export interface FieldProps<Value> extends FieldBinding<Value> {
+  label: string;
+  help?: string;
+}
+
+interface ControlAttributes {
+  id: string;
+  className: string;
+  'aria-invalid': boolean;
+  'aria-describedby': string | undefined;
+}
+
+interface FieldFrameProps extends Pick<FieldProps<unknown>, 'label' | 'help' | 'error'> {
+  children: (attributes: ControlAttributes) => ReactNode;
+}
+
+function FieldNote({ id, help, error }: { id: string; help?: string; error?: string }): ReactNode {
+  if (error)
+    return (
+      <p id={id} role="alert" className="field-error">
+        {error}
+      </p>
+    );
+  return (
+    help && (
+      <p id={id} className="caption">
+        {help}
+      </p>
+    )
+  );
+}
+
+function FieldFrame({ label, help, error, children }: FieldFrameProps): ReactNode {
+  const id = useId();
+  const noteId = useId();
+  return (
+    <div className="field">
+      <label htmlFor={id} className="field-label">
+        {label}
+      </label>
+      {children({
+        id,
+        className: 'input',
+        'aria-invalid': Boolean(error),
+        'aria-describedby': error || help ? noteId : undefined,
+      })}
+      <FieldNote id={noteId} help={help} error={error} />
+    </div>
+  );
+}
+
+type TextFieldProps = FieldProps<string> &
+  Pick<
+    ComponentProps<'input'>,
+    'type' | 'inputMode' | 'autoComplete' | 'autoFocus' | 'placeholder' | 'min' | 'max'
+  >;
+
+/** With `type="date"`, the value is YYYY-MM-DD. */
+export function TextField({ label, help, error, onChange, ...input }: TextFieldProps): ReactNode {
+  return (
+    <FieldFrame label={label} help={help} error={error}>
+      {(attributes) => (
+        <input
+          autoComplete="off"
+          {...input}
+          {...attributes}
+          onChange={(event) => onChange(event.target.value)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+export function TextAreaField({
+  value,
+  onChange,
+  onBlur,
+  ...frame
+}: FieldProps<string>): ReactNode {
+  return (
+    <FieldFrame {...frame}>
+      {(attributes) => (
+        <textarea
+          {...attributes}
+          rows={3}
+          value={value}
+          onBlur={onBlur}
+          onChange={(event) => onChange(event.target.value)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+export interface Option<Value extends string> {
+  value: Value;
+  label: string;
+}
+
+interface SelectFieldProps<Value extends string> extends FieldProps<Value> {
+  options: readonly Option<Value>[];
+  /** The label of a first option whose value is the empty string. */
+  placeholder?: string;
+}
+
+export function SelectField<Value extends string>({
+  options,
+  placeholder,
+  value,
+  onChange,
+  onBlur,
+  ...frame
+}: SelectFieldProps<Value>): ReactNode {
+  return (
+    <FieldFrame {...frame}>
+      {(attributes) => (
+        <select
+          {...attributes}
+          value={value}
+          onBlur={onBlur}
+          onChange={(event) => onChange(event.target.value as Value)}
+        >
+          {placeholder && <option value="">{placeholder}</option>}
+          {options.map((option) => (
+            <option key={option.value} value={option.value}>
+              {option.label}
+            </option>
+          ))}
+        </select>
+      )}
+    </FieldFrame>
+  );
+}
+
+export function FileField({
+  label,
+  help,
+  error,
+  accept,
+  onChange,
+}: FieldProps<File | null> & { accept: string }): ReactNode {
+  return (
+    <FieldFrame label={label} help={help} error={error}>
+      {(attributes) => (
+        <input
+          {...attributes}
+          type="file"
+          accept={accept}
+          onChange={(event) => onChange(event.target.files?.[0] ?? null)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+export function CheckboxField({
+  label,
+  help,
+  error,
+  value,
+  onChange,
+}: FieldProps<boolean>): ReactNode {
+  const noteId = useId();
+  return (
+    <div className="field">
+      <label className="choice">
+        <input
+          type="checkbox"
+          checked={value}
+          aria-describedby={error || help ? noteId : undefined}
+          onChange={(event) => onChange(event.target.checked)}
+        />
+        {label}
+      </label>
+      <FieldNote id={noteId} help={help} error={error} />
+    </div>
+  );
+}

@@ -1,0 +1,56 @@
+import { staffUsersApi, type ManagedUser, type UserStatus } from '@rumbu/contract/staff/users';
+import type { ReactNode } from 'react';
+import { callApi } from '../api';
+import { ConfirmDialog, Inline, ReasonDialog, type StatusLabelProps } from '../kit';
+import { useStaffUser } from '../shell/session';
+
+export const USER_STATUS_LABELS: Record<UserStatus, StatusLabelProps> = {
+  invited: { label: 'Invited', tone: 'info' },
+  active: { label: 'Active', tone: 'success' },
+  suspended: { label: 'Suspended', tone: 'danger' },
+  closed: { label: 'Closed', tone: 'neutral' },
+};
+
+/** Reset, suspend and restore, for an administrator, an agent or an employer's user. */
+export function UserActions({ user }: { user: Omit<ManagedUser, 'createdAt'> }): ReactNode {
+  const { id: userId, fullName, email, status } = user;
+  const params = { userId };
+  const isSignedInUser = useStaffUser().id === userId;
+  if (isSignedInUser) return <span className="caption">This is you</span>;
+
+  if (status === 'suspended') {
+    return (
+      <ConfirmDialog
+        trigger={{ label: 'Restore', size: 'small' }}
+        title={`Restore ${fullName}?`}
+        description="They will be able to sign in again."
+        submitLabel="Restore"
+        successMessage={`${fullName} is restored.`}
+        onSubmit={() => callApi(staffUsersApi.restoreUser, { params })}
+      />
+    );
+  }
+
+  const resetLabel = status === 'invited' ? 'Resend invitation' : 'Reset password';
+  return (
+    <Inline>
+      <ConfirmDialog
+        trigger={{ label: resetLabel, size: 'small', variant: 'text' }}
+        title={`${resetLabel}?`}
+        description={`We will email ${email} the steps to choose a password.`}
+        submitLabel="Send email"
+        successMessage={`Email sent to ${email}.`}
+        onSubmit={() => callApi(staffUsersApi.resetUser, { params })}
+      />
+      <ReasonDialog
+        trigger={{ label: 'Suspend', size: 'small', variant: 'text', tone: 'danger' }}
+        title={`Suspend ${fullName}?`}
+        description="They are signed out everywhere, and cannot sign in until they are restored."
+        help="Kept in the audit log."
+        submitLabel="Suspend"
+        successMessage={`${fullName} is suspended.`}
+        onSubmit={(body) => callApi(staffUsersApi.suspendUser, { params, body })}
+      />
+    </Inline>
+  );
+}

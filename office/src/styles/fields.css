@@ -1,0 +1,119 @@
+.field {
+  display: grid;
+  align-content: start;
+  gap: 6px;
+  min-width: 0;
+}
+
+.field-label {
+  font-size: var(--font-caption);
+  font-weight: 600;
+}
+
+.field-error {
+  color: var(--danger);
+  font-size: var(--font-caption);
+}
+
+.input {
+  width: 100%;
+  min-height: var(--control-height);
+  padding: 8px 14px;
+  border: 1px solid var(--field-border);
+  border-radius: var(--radius-field);
+  background: var(--inset);
+}
+
+.input::placeholder {
+  color: var(--muted);
+}
+
+.input:focus-visible {
+  outline-offset: -1px;
+}
+
+.input[aria-invalid='true'] {
+  border-color: var(--danger);
+  outline-color: var(--danger);
+}
+
+textarea.input {
+  resize: vertical;
+}
+
+.input[type='file'] {
+  padding: 20px;
+  border-style: dashed;
+  cursor: pointer;
+}
+
+.input::file-selector-button {
+  min-height: var(--control-height-small);
+  margin-right: 12px;
+  padding: 0 14px;
+  border: 0;
+  border-radius: var(--radius-round);
+  color: var(--primary);
+  background: var(--primary-tint);
+  font: inherit;
+  font-weight: 700;
+  cursor: pointer;
+}
+
+.search {
+  position: relative;
+  display: flex;
+  align-items: center;
+  width: min(100%, 440px);
+}
+
+.search svg {
+  position: absolute;
+  left: 16px;
+  color: var(--muted);
+  pointer-events: none;
+}
+
+.search .input {
+  padding-left: 44px;
+  border-radius: var(--radius-round);
+}
+
+.page > .search .input,
+.page > .toolbar .input {
+  background: var(--card);
+}
+
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: var(--control-height-small);
+  cursor: pointer;
+}
+
+input:is([type='checkbox'], [type='radio']) {
+  flex: none;
+  width: 18px;
+  height: 18px;
+  margin: 0;
+  accent-color: var(--primary);
+}
+
+.choice-list {
+  display: grid;
+  gap: 2px;
+}
+
+.choice-list .choice {
+  padding: 6px 12px;
+  border-radius: var(--radius-field);
+}
+
+.choice-list .choice:hover {
+  background: var(--inset);
+}
+
+.choice-list .choice:has(:checked) {
+  background: var(--primary-tint);
+}

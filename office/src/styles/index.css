@@ -1,0 +1,7 @@
+@import './base.css';
+@import './layout.css';
+@import './buttons.css';
+@import './fields.css';
+@import './data.css';
+@import './feedback.css';
+@import './shell.css';
