@@ -1,15 +1,15 @@
 import { randomInt } from 'node:crypto';
 import type { KycStatus, Role } from '@rumbu/contract';
 import { hashSecret } from '../../server/src/auth/secrets';
-import type { Dependencies } from '../../server/src/dependencies';
-import { createId, createReadableCode } from '../../server/src/ids';
-import { openAccount } from '../../server/src/ledger/accounts';
+import { runInTransaction, type Dependencies } from '../../server/src/dependencies';
+import { createReadableCode } from '../../server/src/ids';
 import { createUser, type NewUser, type User } from '../../server/src/users/create-user';
+import { createKycRecord, ensureSampleBank } from './kyc';
 import { createPfa } from './pfas';
 
+export { SAMPLE_BANK } from './kyc';
 export const SAMPLE_PASSWORD = 'rumbu-sample-password';
 export const SAMPLE_PIN = '482915';
-export const SAMPLE_BANK = { code: '901', name: 'Savannah Trust Bank' };
 
 const [passwordHash, pinHash] = await Promise.all([
   hashSecret(SAMPLE_PASSWORD),
@@ -54,33 +54,25 @@ export async function createSampleUser(
     .executeTakeFirstOrThrow();
 }
 
-/** A member with a pension account and a bank account. */
+/** A member with a KYC record, a pension account and a bank account. */
 export async function createMember(
   dependencies: Dependencies,
-  { kycStatus = 'verified', pfaId, ...userOptions }: MemberOptions = {},
+  { kycStatus = 'verified', pfaId: chosenPfaId, ...userOptions }: MemberOptions = {},
 ): Promise<SampleMember> {
-  const { db, clock } = dependencies;
   const user = await createSampleUser(dependencies, 'member', userOptions);
-  pfaId ??= (await createPfa(dependencies)).id;
-  const accountId = await openAccount(dependencies, { ownerUserId: user.id, pfaId });
-  await db.updateTable('users').set({ kycStatus }).where('id', '=', user.id).execute();
-  await db
-    .insertInto('banks')
-    .values(SAMPLE_BANK)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  const bankAccountId = createId();
-  await db
-    .insertInto('bankAccounts')
-    .values({
-      id: bankAccountId,
-      userId: user.id,
-      bankCode: SAMPLE_BANK.code,
-      number: String(randomInt(1_000_000_000, 9_999_999_999)),
-      name: user.fullName,
-      status: kycStatus,
-      createdAt: clock.now(),
-    })
-    .execute();
-  return { ...user, kycStatus, accountId, pfaId, bankAccountId };
+  const pfaId = chosenPfaId ?? (await createPfa(dependencies)).id;
+  await ensureSampleBank(dependencies);
+  await runInTransaction(dependencies, (scope) =>
+    createKycRecord(scope, user, { pfaId, status: kycStatus }),
+  );
+  return dependencies.db
+    .selectFrom('users')
+    .innerJoin('accounts', 'accounts.ownerUserId', 'users.id')
+    .innerJoin('bankAccounts', 'bankAccounts.userId', 'users.id')
+    .selectAll('users')
+    .select(['accounts.id as accountId', 'accounts.pfaId', 'bankAccounts.id as bankAccountId'])
+    .where('users.id', '=', user.id)
+    .where('accounts.childId', 'is', null)
+    .where('bankAccounts.replacedAt', 'is', null)
+    .executeTakeFirstOrThrow();
 }

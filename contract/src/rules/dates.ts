@@ -6,6 +6,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 // A calendar date is a "YYYY-MM-DD" string. It is parsed and formatted in one zone, so it never shifts.
 
+/** The age at which a child can become a member. */
+export const ADULT_AGE = 18;
+
 /** The calendar date of `instant` in the time zone of this device. */
 export function toLocalDate(instant: Date): string {
   return format(instant, 'yyyy-MM-dd');

@@ -3,9 +3,11 @@ import { text as readText } from 'node:stream/consumers';
 
 const SCAN_TIMEOUT_MS = 60_000;
 
+export type ScanVerdict = 'clean' | 'rejected';
+
 export interface Scanner {
   /** Rejects when the scanner gives no verdict, so that the caller retries. */
-  scanFile(content: Buffer): Promise<'clean' | 'rejected'>;
+  scanFile(content: Buffer): Promise<ScanVerdict>;
 }
 
 function encodeLength(byteCount: number): Buffer {

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerKycRoutes, registerStaffKycRoutes } from './routes';
 
-export const kycFeature: Feature = {};
+export const kycFeature: Feature = { routes: [registerKycRoutes, registerStaffKycRoutes] };
