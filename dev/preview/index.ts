@@ -3,9 +3,12 @@ import { registerRootComponent } from 'expo';
 import { createRoot } from '@/create-root';
 import { browserDevice } from './device';
 
-const apiUrl =
-  document.querySelector<HTMLMetaElement>('meta[name="api-url"]')?.content ??
-  process.env.EXPO_PUBLIC_API_URL;
+function readMetaTag(name: string): string | undefined {
+  return document.querySelector<HTMLMetaElement>(`meta[name="${name}"]`)?.content;
+}
+
+const sentryDsn = readMetaTag('sentry-dsn');
+const apiUrl = readMetaTag('api-url') ?? process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL, or serve the page with an api-url meta tag');
 
-registerRootComponent(createRoot({ device: browserDevice, apiUrl }));
+registerRootComponent(createRoot({ device: browserDevice, apiUrl, sentryDsn }));

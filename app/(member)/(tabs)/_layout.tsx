@@ -6,7 +6,10 @@ import { BellButton } from '@/components/notifications/bell-button';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { homeQuery } from '@/services/home';
 
-const TABS: TabDefinition[] = [{ name: 'home', label: 'Home', icon: 'home' }];
+const TABS: TabDefinition[] = [
+  { name: 'home', label: 'Home', icon: 'home' },
+  { name: 'transactions', label: 'Transactions', icon: 'list' },
+];
 
 export default function MemberTabsLayout(): ReactNode {
   const { data: home } = useScreenQuery(homeQuery);

@@ -2,12 +2,14 @@ import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
 import { amountSchema, kycStatusSchema } from '../schemas';
 import { accountFiguresSchema } from './accounts';
+import { contributionTotalSchema } from './reports';
 import { transactionSchema } from './transactions';
 
 export const homeSchema = z.object({
   /** Null until the member has submitted KYC. */
   account: accountFiguresSchema.nullable(),
   recentTransactions: z.array(transactionSchema),
+  monthlyTotals: z.array(contributionTotalSchema),
   children: z.object({ count: z.number(), totalValue: amountSchema }),
   kycStatus: kycStatusSchema,
   bankAccountStatus: kycStatusSchema,

@@ -1,13 +1,19 @@
 import type { Home } from '@rumbu/contract/api/home';
+import { getToday } from '../clock';
 import { definePreparedStatement } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
+import { buildContributionTotalsSql } from '../reports/contribution-totals';
 import { REVERSED_AMOUNT_SQL } from '../transactions/list';
 
 const RECENT_TRANSACTION_COUNT = 3;
+const CHART_MONTH_COUNT = 6;
 
 // Amounts are cast to text, because a JSON number would be parsed as a float.
-const selectHome = definePreparedStatement<{ memberId: string }, Home>(
+const selectHome = definePreparedStatement<
+  { memberId: string; today: string; timeZone: string },
+  Home
+>(
   'select_home',
   `select
      users.kyc_status,
@@ -28,6 +34,7 @@ const selectHome = definePreparedStatement<{ memberId: string }, Home>(
        from account_values
        where owner_user_id = users.id and child_id is not null and closed_at is null
      ) as children,
+     ${buildContributionTotalsSql('account.id', 'month', CHART_MONTH_COUNT)} as monthly_totals,
      to_json(array(
        select json_build_object(
          'id', id,
@@ -48,8 +55,12 @@ const selectHome = definePreparedStatement<{ memberId: string }, Home>(
    where users.id = $memberId`,
 );
 
-export async function getHome({ db }: Dependencies, memberId: string): Promise<Home> {
-  const [home] = await selectHome(db, { memberId });
+export async function getHome(dependencies: Dependencies, memberId: string): Promise<Home> {
+  const [home] = await selectHome(dependencies.db, {
+    memberId,
+    today: getToday(dependencies),
+    timeZone: dependencies.settings.policy.timeZone,
+  });
   if (!home) throw new NotFoundError('member');
   return home;
 }

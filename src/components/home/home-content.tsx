@@ -1,6 +1,7 @@
 import type { Home } from '@rumbu/contract/api/home';
 import type { ReactNode } from 'react';
 import { Columns } from '@/components/common/columns';
+import { HomeChartCard } from '@/components/plan/home-chart-card';
 import { ChildrenSummary } from './children-summary';
 import { GettingStarted } from './getting-started';
 import { RecentTransactions } from './recent-transactions';
@@ -28,7 +29,12 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
             <ChildrenSummary summary={home.children} />
           </>
         }
-        end={<RecentTransactions transactions={home.recentTransactions} />}
+        end={
+          <>
+            <RecentTransactions transactions={home.recentTransactions} />
+            <HomeChartCard totals={home.monthlyTotals} />
+          </>
+        }
       />
     </>
   );
