@@ -22,6 +22,7 @@ export const notificationSubjectSchema = z.enum([
   'employer',
   'security',
   'profile',
+  'closure',
   'agentMember',
   'agentKyc',
   'commission',

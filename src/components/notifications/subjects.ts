@@ -44,6 +44,7 @@ export const NOTIFICATION_SUBJECTS: Record<NotificationSubject, SubjectDefinitio
   employer: { icon: 'briefcase', tone: 'info', href: '/profile' },
   security: { icon: 'shield', tone: 'danger', href: '/devices' },
   profile: { icon: 'user', tone: 'info', href: '/profile' },
+  closure: { icon: 'user-x', tone: 'neutral', href: '/close-account' },
   agentMember: {
     icon: 'users',
     tone: 'info',

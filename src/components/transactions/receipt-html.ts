@@ -5,14 +5,15 @@ import {
   type Receipt,
 } from '@rumbu/contract/api/transactions';
 import { LIGHT_PALETTE, MARK_PATH } from '@rumbu/contract/design';
+import escapeHtml from 'escape-html';
 import type { Detail } from '@/components/ui';
-import { escapeHtml } from '@/utils/html';
 import { listPaymentDetails, listPensionDetails } from './receipt-details';
 
 const { text, muted, hairline, tones } = LIGHT_PALETTE;
 
 const STYLES = `
-  body { max-width: 420pt; margin: 40pt auto; color: ${text}; font: 11pt system-ui, sans-serif; }
+  @page { margin: 0; }
+  body { max-width: 420pt; margin: auto; padding: 48pt; color: ${text}; font: 11pt system-ui, sans-serif; }
   header { display: flex; align-items: center; gap: 4pt; font-size: 20pt; font-weight: 800; }
   svg { width: 32pt; height: 32pt; fill: ${tones.primary.color}; fill-rule: evenodd; }
   h1 { margin: 28pt 0 4pt; color: ${muted}; font-size: 12pt; }
