@@ -47,20 +47,13 @@ export type ReferralSummary = z.infer<typeof referralSummarySchema>;
 const access = ['member'] as const;
 
 export const referralsApi = {
-  getSummary: defineEndpoint({
-    method: 'GET',
-    path: '/referrals/summary',
-    summary: "Get the member's referral code and rewards",
-    access,
-    response: referralSummarySchema,
-  }),
   listReferrals: defineEndpoint({
     method: 'GET',
     path: '/referrals',
-    summary: 'List referrals, newest first',
+    summary: "List referrals, newest first, with the member's code and rewards",
     access,
     query: pageQuerySchema,
-    response: createPageSchema(referralSchema),
+    response: createPageSchema(referralSchema).extend({ summary: referralSummarySchema }),
   }),
   inviteFriend: defineEndpoint({
     method: 'POST',

@@ -20,6 +20,7 @@ export const contributionChartSchema = z.object({
   period: chartPeriodSchema,
   /** Oldest first, with empty periods included. */
   totals: z.array(contributionTotalSchema),
+  pageIndex: z.number(),
   hasEarlierPage: z.boolean(),
 });
 export type ContributionChart = z.infer<typeof contributionChartSchema>;

@@ -6,13 +6,10 @@ import { inviteFriend } from './invitations';
 import { getReferralSummary, listReferrals } from './listing';
 
 export function registerReferralRoutes(app: FastifyInstance, dependencies: Dependencies): void {
-  registerRoute(app, referralsApi.getSummary, ({ actor }) =>
-    getReferralSummary(dependencies, actor.userId),
-  );
-
-  registerRoute(app, referralsApi.listReferrals, ({ actor, query }) =>
-    listReferrals(dependencies.db, actor.userId, query),
-  );
+  registerRoute(app, referralsApi.listReferrals, async ({ actor, query }) => ({
+    ...(await listReferrals(dependencies.db, actor.userId, query)),
+    summary: await getReferralSummary(dependencies, actor.userId),
+  }));
 
   registerRoute(app, referralsApi.inviteFriend, async ({ actor, body }) => {
     await inviteFriend(dependencies, actor.userId, body.email);

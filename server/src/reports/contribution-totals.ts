@@ -89,5 +89,10 @@ export async function getContributionChart(
     .where('createdAt', '<', getStartOfBusinessDate(row.totals[0].startDate, timeZone))
     .limit(1)
     .executeTakeFirst();
-  return { period, totals: row.totals, hasEarlierPage: earlierContribution !== undefined };
+  return {
+    period,
+    pageIndex,
+    totals: row.totals,
+    hasEarlierPage: earlierContribution !== undefined,
+  };
 }

@@ -1,9 +1,11 @@
 import { reportsApi } from '@rumbu/contract/api/reports';
+import { statementsApi } from '@rumbu/contract/api/statements';
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
 import { getOwnedAccount } from '../ledger/accounts';
 import { getContributionChart } from './contribution-totals';
+import { getStatement, getStatementSummary } from './statements';
 import { getValueHistory } from './valuations';
 
 export function registerReportRoutes(app: FastifyInstance, dependencies: Dependencies): void {
@@ -17,5 +19,15 @@ export function registerReportRoutes(app: FastifyInstance, dependencies: Depende
   registerRoute(app, reportsApi.getValueHistory, async ({ actor, params }) => {
     const account = await getOwnedAccount(db, actor.userId, params.accountId);
     return { valuations: await getValueHistory(dependencies, account.id) };
+  });
+
+  registerRoute(app, statementsApi.getSummary, async ({ actor, params, query }) => {
+    const account = await getOwnedAccount(db, actor.userId, params.accountId);
+    return getStatementSummary(dependencies, account, query);
+  });
+
+  registerRoute(app, statementsApi.getStatement, async ({ actor, params, query }) => {
+    const account = await getOwnedAccount(db, actor.userId, params.accountId);
+    return getStatement(dependencies, account, query);
   });
 }

@@ -6,6 +6,11 @@ export interface ChartSeries {
   tone: Tone;
 }
 
+export const GROWTH_SERIES: readonly ChartSeries[] = [
+  { label: 'Paid in', tone: 'primary' },
+  { label: 'Growth', tone: 'success' },
+];
+
 export interface ChartPoint {
   /** Unique within the chart, such as "January 2027". */
   title: string;

@@ -5,13 +5,9 @@ import { parseISO } from 'date-fns/parseISO';
 import { useMemo, type ReactNode } from 'react';
 import { Circle, Line, Path } from 'react-native-svg';
 import { usePalette } from '@/contexts/appearance';
-import type { ChartPoint, ChartProps, ChartSeries } from './chart-data';
+import { GROWTH_SERIES, type ChartPoint, type ChartProps } from './chart-data';
 import { ChartFrame, type PlotGeometry } from './chart-frame';
 
-export const GROWTH_SERIES: readonly ChartSeries[] = [
-  { label: 'Paid in', tone: 'primary' },
-  { label: 'Growth', tone: 'success' },
-];
 const LINE_PROPS = { fill: 'none', strokeWidth: 2.5, strokeLinejoin: 'round' } as const;
 
 interface ValueChartProps extends Pick<ChartProps, 'label' | 'areAmountsHidden'> {

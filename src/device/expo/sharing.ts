@@ -5,6 +5,8 @@ import { Share } from 'react-native';
 import type { Sharing } from '../types';
 
 const A4_POINTS = { width: 595, height: 842 };
+// Android otherwise applies the system's font size, which would overflow the pages.
+const TEXT_ZOOM_PERCENT = 100;
 
 /** Deletes the previously shared file, so that personal documents do not accumulate in the cache. */
 function createSharedFile(fileName: string): File {
@@ -19,7 +21,7 @@ export const sharing: Sharing = {
     await Share.share({ message });
   },
   async sharePdf(html, fileName) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_POINTS, textZoom: TEXT_ZOOM_PERCENT });
     const file = createSharedFile(fileName);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

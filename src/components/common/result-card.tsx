@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Figure, HeadlineCard, Inline } from '@/components/ui';
+import { usePalette } from '@/contexts/appearance';
+
+interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+export interface ResultCardProps {
+  headline: LabelledValue;
+  details: readonly LabelledValue[];
+  /** A control beside the headline. */
+  action?: ReactNode;
+}
+
+/** A headline card with one large figure over smaller ones. */
+export function ResultCard({ headline, details, action }: ResultCardProps): ReactNode {
+  const { onGradient } = usePalette();
+  return (
+    <HeadlineCard aria-live="polite">
+      <Inline>
+        <Figure {...headline} size="display" tone="onGradient" style={styles.headline} />
+        {action}
+      </Inline>
+      <View style={[styles.divider, { backgroundColor: onGradient }]} />
+      <Inline>
+        {details.map((detail) => (
+          <Figure key={detail.label} {...detail} tone="onGradient" style={styles.detail} />
+        ))}
+      </Inline>
+    </HeadlineCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flex: 1 },
+  divider: { height: StyleSheet.hairlineWidth, opacity: 0.3 },
+  detail: { minWidth: '45%', flexShrink: 1 },
+});
