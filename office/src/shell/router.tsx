@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { createBrowserRouter } from 'react-router';
+import { ActivatePage, ResetPasswordPage } from '../auth/set-password-pages';
 import { CrashPage, NotFoundPage } from './error-pages';
 import { OverviewPage } from './overview-page';
 import type { Section, SectionRoute } from './section';
@@ -21,6 +22,8 @@ const sectionRoutes = sections
 
 export const router = createBrowserRouter(
   [
+    { path: '/activate', Component: ActivatePage, ErrorBoundary: CrashPage },
+    { path: '/reset-password', Component: ResetPasswordPage, ErrorBoundary: CrashPage },
     {
       element: <Shell sections={sections} />,
       ErrorBoundary: CrashPage,

@@ -1,7 +1,8 @@
+import type { StaffUser } from '@rumbu/contract/staff/auth';
 import type { ComponentType } from 'react';
 import type { Icon } from 'react-feather';
 
-export type StaffRole = 'administrator' | 'employer';
+export type StaffRole = StaffUser['role'];
 
 /** In the order that the navigation shows them. */
 export const NAVIGATION_GROUPS = ['Queues', 'People', 'Money', 'Setup'] as const;

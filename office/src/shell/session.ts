@@ -1,19 +1,33 @@
+import { ApiError } from '@rumbu/contract';
+import { staffAuthApi, type StaffUser } from '@rumbu/contract/staff/auth';
+import { queryOptions } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import { clearSession, SESSION_QUERY_KEY } from '../api';
-import type { StaffRole } from './section';
+import { callApi, clearSession, queryClient, SESSION_QUERY_KEY } from '../api';
 
-interface StaffUser {
-  id: string;
-  fullName: string;
-  email: string;
-  role: StaffRole;
-  employerName: string | null;
+async function fetchStaffUser(): Promise<StaffUser | null> {
+  try {
+    return await callApi(staffAuthApi.getCurrentUser);
+  } catch (error) {
+    if (error instanceof ApiError && error.kind === 'unauthorized') return null;
+    throw error;
+  }
 }
 
-export const sessionQuery = { queryKey: SESSION_QUERY_KEY, queryFn: (): StaffUser | null => null };
+export const sessionQuery = queryOptions({
+  queryKey: SESSION_QUERY_KEY,
+  queryFn: fetchStaffUser,
+  // A late 401 from before a sign-in would end the new session.
+  refetchOnWindowFocus: (query) => query.state.data !== null,
+});
 
-export function signOut(): Promise<void> {
-  return Promise.resolve(clearSession());
+export function startSession(user: StaffUser): void {
+  clearSession();
+  queryClient.setQueryData(sessionQuery.queryKey, user);
+}
+
+export async function signOut(): Promise<void> {
+  await callApi(staffAuthApi.signOut);
+  clearSession();
 }
 
 export const StaffUserContext = createContext<StaffUser | null>(null);

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Outlet, useLocation } from 'react-router';
+import { SignInPage } from '../auth/sign-in-page';
 import { QueryView } from '../kit';
 import type { Section } from './section';
 import { listNavigationEntries } from './sections';
@@ -38,7 +39,7 @@ function SignedInLayout({ sections }: { sections: Section[] }): ReactNode {
 /** Shows the sign-in page at the current URL until there is a session, so deep links survive it. */
 export function Shell({ sections }: { sections: Section[] }): ReactNode {
   const session = useQuery(sessionQuery);
-  if (!session.data) return <QueryView query={session}>{() => null}</QueryView>;
+  if (!session.data) return <QueryView query={session}>{() => <SignInPage />}</QueryView>;
   return (
     <StaffUserContext value={session.data}>
       <SignedInLayout key={session.data.id} sections={sections} />

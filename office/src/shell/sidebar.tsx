@@ -2,7 +2,7 @@ import { getErrorMessage } from '@rumbu/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Home, LogOut, Menu } from 'react-feather';
-import { NavLink } from 'react-router';
+import { Link, NavLink } from 'react-router';
 import { TwoLine, useToast } from '../kit';
 import { NAVIGATION_GROUPS, type NavigationEntry } from './section';
 import { signOut, useStaffUser } from './session';
@@ -34,10 +34,7 @@ function SidebarFooter(): ReactNode {
   });
   return (
     <div className="sidebar-footer">
-      <TwoLine
-        title={<strong>{user.fullName}</strong>}
-        caption={user.employerName ?? 'Administrator'}
-      />
+      <TwoLine title={<Link to="/profile">{user.fullName}</Link>} caption={user.email} />
       <button
         type="button"
         className="icon-button"

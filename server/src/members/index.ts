@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerMemberRoutes } from './routes';
 
-export const membersFeature: Feature = {};
+export const membersFeature: Feature = { routes: [registerMemberRoutes] };

@@ -1,3 +1,5 @@
+import { registerAuditRoutes } from '../audit/routes';
 import type { Feature } from '../feature';
+import { registerStaffUserRoutes } from './routes';
 
-export const staffFeature: Feature = {};
+export const staffFeature: Feature = { routes: [registerStaffUserRoutes, registerAuditRoutes] };

@@ -1,0 +1,39 @@
+import type { Page } from '@rumbu/contract';
+import type { MemberRecord, MemberSummary, SearchPageQuery } from '@rumbu/contract/staff/members';
+import type { Database } from '../database/connection';
+import { fetchPage, mapPage } from '../database/pagination';
+import { toManagedUser } from '../staff/users';
+import type { User } from '../users/create-user';
+import { matchesUserSearch } from './search';
+
+function toMemberSummary(member: User): MemberSummary {
+  const { phone, memberNumber, kycStatus } = member;
+  return { ...toManagedUser(member), phone, memberNumber, kycStatus };
+}
+
+export async function searchMembers(
+  db: Database,
+  query: SearchPageQuery,
+): Promise<Page<MemberSummary>> {
+  let members = db.selectFrom('users').selectAll().where('role', '=', 'member');
+  if (query.search) members = members.where(matchesUserSearch(query.search));
+  return mapPage(await fetchPage(members, query, { table: 'users' }), toMemberSummary);
+}
+
+export async function getMemberRecord(db: Database, member: User): Promise<MemberRecord> {
+  const accounts = await db
+    .selectFrom('accountValues')
+    .leftJoin('children', 'children.id', 'accountValues.childId')
+    .selectAll('accountValues')
+    .select('children.fullName as childName')
+    .where('ownerUserId', '=', member.id)
+    .orderBy('children.createdAt', (order) => order.asc().nullsFirst())
+    .execute();
+  return {
+    ...toMemberSummary(member),
+    dateOfBirth: member.dateOfBirth,
+    pensionNumber: member.pensionNumber,
+    retiredAt: member.retiredAt?.toISOString() ?? null,
+    accounts: accounts.map((account) => ({ ...account, isClosed: account.closedAt !== null })),
+  };
+}

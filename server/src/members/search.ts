@@ -1,0 +1,31 @@
+import { normalizeForSearch, readTypedPhone } from '@rumbu/contract';
+import {
+  readTypedMemberNumber,
+  readTypedPensionNumber,
+} from '@rumbu/contract/rules/member-numbers';
+import { sql, type RawBuilder } from 'kysely';
+
+/** A condition that each word of `search` starts a word of the name in `searchNameColumn`. */
+export function matchesNameWords(searchNameColumn: string, search: string): RawBuilder<boolean> {
+  const words = normalizeForSearch(search).match(/[\p{L}\p{N}]+/gu);
+  if (!words) return sql`false`;
+  const textQuery = words.map((word) => `${word}:*`).join(' & ');
+  return sql`to_name_vector(${sql.ref(searchNameColumn)}) @@ to_tsquery('simple', ${textQuery})`;
+}
+
+/** A whole phone number, or the start of a Nigerian one, in E.164. */
+function readPhonePrefix(search: string): string | null {
+  const [, digits] = /^(?:\+?2340?|0)([789]\d{2,8})$/.exec(search.replace(/[\s()-]/g, '')) ?? [];
+  return readTypedPhone(search) ?? (digits ? `+234${digits}` : null);
+}
+
+/** A condition on `users`. Every alternative has an index, so no search scans the table. */
+export function matchesUserSearch(search: string): RawBuilder<boolean> {
+  return sql`(
+    ${matchesNameWords('users.searchName', search)}
+    or starts_with(users.email, ${search.toLowerCase()})
+    or starts_with(users.phone, ${readPhonePrefix(search)})
+    or users.member_number = ${readTypedMemberNumber(search)}
+    or users.pension_number = ${readTypedPensionNumber(search)}
+  )`;
+}

@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+import { SAMPLE_PASSWORD } from '../../../dev/factories/users';
+import type { TestStack } from '../../support/stack';
+
+/** Runs `requestCode`, then returns the code in the next mail to `email` that holds one. */
+export async function captureCode(
+  stack: TestStack,
+  email: string,
+  requestCode: () => Promise<unknown>,
+) {
+  const previousCount = stack.listMailTo(email).length;
+  const findCode = () =>
+    stack
+      .listMailTo(email)
+      .slice(previousCount)
+      .map(({ text }) => /\b\d{6}\b/.exec(text)?.[0])
+      .find(Boolean);
+  await requestCode();
+  await expect.poll(findCode).toBeDefined();
+  return findCode();
+}
+
+/** Signs in through the forms and leaves `page` on the overview. */
+export async function signInToOffice(page: Page, stack: TestStack, user: { email: string }) {
+  await page.goto(`${stack.apiUrl}/office/`);
+  await page.getByLabel('Email').fill(user.email);
+  await page.getByLabel('Password').fill(SAMPLE_PASSWORD);
+  const code = await captureCode(stack, user.email, () =>
+    page.getByRole('button', { name: 'Continue' }).click(),
+  );
+  await page.getByLabel('Code').fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+}
+
+/** Follows the navigation link named `label`, whatever its waiting count. */
+export async function openOfficePage(page: Page, label: string) {
+  const name = new RegExp(`^${label}( ?\\d+ waiting)?$`);
+  await page.getByRole('navigation').getByRole('link', { name }).click();
+}
+
+/** Fills the open dialog's fields by label, submits it and waits for it to close. */
+export async function submitDialog(
+  page: Page,
+  submitLabel: string,
+  fields: Record<string, string> = {},
+) {
+  const dialog = page.getByRole('dialog');
+  for (const [label, value] of Object.entries(fields)) {
+    await dialog.getByLabel(label, { exact: true }).fill(value);
+  }
+  await dialog.getByRole('button', { name: submitLabel, exact: true }).click();
+  await expect(dialog).toBeHidden();
+}
