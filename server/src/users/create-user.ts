@@ -1,5 +1,6 @@
 import { normalizeForSearch } from '@rumbu/contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
+import { isUniqueViolation } from '../database/connection';
 import type { Dependencies } from '../dependencies';
 import { ConflictError } from '../errors';
 import { createId, createReadableCode } from '../ids';
@@ -21,6 +22,15 @@ export type NewUser = Pick<
   | 'consentedAt'
 > & { id?: string };
 
+function createEmailConflict(): ConflictError {
+  return new ConflictError('email_taken', 'This email is already registered.', { field: 'email' });
+}
+
+/** Rethrows the `error` of an update, as a refusal when another user holds the email. */
+export function rethrowEmailConflict(error: unknown): never {
+  throw isUniqueViolation(error, 'users_email_key') ? createEmailConflict() : error;
+}
+
 /** Inserts a user of any role. A member also gets a member number and a referral code. */
 export async function createUser({ db, clock }: Dependencies, newUser: NewUser): Promise<User> {
   const isMember = newUser.role === 'member';
@@ -38,5 +48,5 @@ export async function createUser({ db, clock }: Dependencies, newUser: NewUser):
     .returningAll()
     .executeTakeFirst();
   if (user) return user;
-  throw new ConflictError('email_taken', 'This email is already registered.', { field: 'email' });
+  throw createEmailConflict();
 }
