@@ -1,3 +1,6 @@
 import type { Feature } from '../feature';
+import { registerStaffTransferRoutes, registerTransferRoutes } from './routes';
 
-export const transfersFeature: Feature = {};
+export const transfersFeature: Feature = {
+  routes: [registerTransferRoutes, registerStaffTransferRoutes],
+};

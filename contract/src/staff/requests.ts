@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { stateChangeSchema } from '../api/requests';
+import { idSchema, pageQuerySchema, reasonInputSchema, searchInputSchema } from '../schemas';
+
+/** How long an administrator can overrule an employer's rejection of a withdrawal or a transfer. */
+export const REINSTATEMENT_WINDOW_DAYS = 30;
+
+export const DECIDER_ROLES = ['administrator', 'employer'] as const;
+
+export const requesterSchema = z.object({
+  memberId: idSchema,
+  memberName: z.string(),
+  memberNumber: z.string().nullable(),
+});
+
+export const requestQueueQuerySchema = pageQuerySchema.extend({
+  search: searchInputSchema.optional(),
+});
+
+export const staffStateChangeSchema = stateChangeSchema.extend({
+  /** Null when an employer asks. */
+  actorName: z.string().nullable(),
+});
+
+export const decisionReasonSchema = z.object({ reason: reasonInputSchema });
