@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { defineEndpoint } from '../endpoint';
 import {
-  createOptionalTextSchema,
   createTextSchema,
   dateInputSchema,
   dateSchema,
@@ -24,6 +23,7 @@ import {
   setPasswordFormSchema,
   tokenSchema,
 } from './credentials';
+import { referralCodeInputSchema } from './referrals';
 
 export * from './credentials';
 
@@ -38,9 +38,7 @@ export type PersonalDetails = z.output<typeof personalDetailsSchema>;
 
 export const registrationSchema = personalDetailsSchema.extend({
   password: newPasswordSchema,
-  referralCode: createOptionalTextSchema(20)
-    .overwrite((code) => code.replace(/[\s-]/g, '').toUpperCase())
-    .optional(),
+  referralCode: referralCodeInputSchema.optional(),
   hasConsented: z.boolean().refine(Boolean, 'Tick the box to agree before you continue.'),
 });
 export type Registration = z.output<typeof registrationSchema>;

@@ -8,6 +8,7 @@ export const ACCESS_TOKEN_MINUTES = 10;
 export const SESSION_DAYS = 30;
 export const MINIMUM_MEMBER_AGE = 18;
 
+export const CODE_EXPIRED_MESSAGE = 'Code expired';
 export const UNDERAGE_MESSAGE = `Members must be ${MINIMUM_MEMBER_AGE} or over.`;
 export const PIN_LOCKOUT_MESSAGE = 'Too many wrong PINs. Sign in with your email and password.';
 

@@ -21,6 +21,7 @@ export const staffUserSchema = z.object({
   email: z.string(),
   fullName: z.string(),
   employerId: idSchema.nullable(),
+  employerName: z.string().nullable(),
 });
 export type StaffUser = z.infer<typeof staffUserSchema>;
 

@@ -1,6 +1,7 @@
 import { randomInt, timingSafeEqual } from 'node:crypto';
 import type { Challenge } from '@rumbu/contract/api/auth';
 import {
+  CODE_EXPIRED_MESSAGE,
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
   CODE_RESEND_SECONDS,
@@ -127,7 +128,7 @@ export async function redeemCode(
     const { purpose, codeHash, codeSentAt, guessCount } = challenge;
     if (!purposes.includes(purpose)) throw createChallengeEndedError();
     if (!codeHash || scope.clock.now() > addMinutes(codeSentAt, CODE_LIFETIME_MINUTES)) {
-      throw new CredentialError('code_expired', 'Code expired', 'code');
+      throw new CredentialError('code_expired', CODE_EXPIRED_MESSAGE, 'code');
     }
     if (guessCount >= MAX_GUESSES) {
       throw new CredentialError('code_exhausted', GUESSES_EXHAUSTED_MESSAGE, 'code');

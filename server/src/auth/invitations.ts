@@ -14,10 +14,22 @@ const INVITATION_REASONS: Record<Role, string> = {
   employer: "You have been invited to manage your employees' contributions with Rumbu.",
 };
 
-function describeCodeRequest(settings: Settings, role: Role, linkLabel: string): string {
-  const usesApp = role === 'member' || role === 'agent';
-  const destination = usesApp ? 'the Rumbu app' : `${settings.PUBLIC_URL}/office/`;
-  return `Open ${destination} and choose "${linkLabel}". Enter this email address, and we will send you a code for choosing your password. Keep both to yourself.`;
+const ENTRY_POINTS = {
+  activation: { appLabel: 'Activate your account', officePath: '/office/activate' },
+  reset: { appLabel: 'Forgot password?', officePath: '/office/reset-password' },
+};
+
+function describeCodeRequest(
+  settings: Settings,
+  role: Role,
+  kind: keyof typeof ENTRY_POINTS,
+): string {
+  const { appLabel, officePath } = ENTRY_POINTS[kind];
+  const firstStep =
+    role === 'member' || role === 'agent'
+      ? `Open the Rumbu app, choose "${appLabel}"`
+      : `Open ${settings.PUBLIC_URL}${officePath}`;
+  return `${firstStep} and enter this email address. We will send you a code for choosing your password. Keep both to yourself.`;
 }
 
 /** The mail holds no code or link with a secret, so it never expires and is safe to resend. */
@@ -31,7 +43,7 @@ export function sendActivationMail(
     text: [
       `Hello ${fullName},`,
       INVITATION_REASONS[role],
-      describeCodeRequest(scope.settings, role, 'Activate your account'),
+      describeCodeRequest(scope.settings, role, 'activation'),
     ].join('\n\n'),
   });
 }
@@ -56,7 +68,7 @@ export async function startPasswordReset(scope: TransactionScope, userId: string
     text: [
       `Hello ${user.fullName},`,
       'An administrator has reset your sign-in. Your old password no longer works.',
-      describeCodeRequest(scope.settings, user.role, 'Forgot password?'),
+      describeCodeRequest(scope.settings, user.role, 'reset'),
     ].join('\n\n'),
   });
 }

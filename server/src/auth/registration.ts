@@ -2,9 +2,9 @@ import { getAge } from '@rumbu/contract';
 import type { Challenge, PersonalDetails, Registration } from '@rumbu/contract/api/auth';
 import { MINIMUM_MEMBER_AGE, UNDERAGE_MESSAGE } from '@rumbu/contract/rules/sign-in';
 import { getToday } from '../clock';
-import type { Database } from '../database/connection';
 import type { Dependencies, TransactionScope } from '../dependencies';
 import { RefusalError } from '../errors';
+import { assertReferralCodeValid, recordReferral } from '../referrals/record';
 import { createUser, type User } from '../users/create-user';
 import { startChallenge, updateChallenge } from './challenges';
 import { hashSecret } from './secrets';
@@ -12,24 +12,12 @@ import type { ChallengeTable } from './tables';
 
 interface PendingRegistration extends PersonalDetails {
   passwordHash: string;
-  referrerId: string | null;
+  referralCode?: string;
 }
 
 export function assertAdult(dependencies: Dependencies, dateOfBirth: string): void {
   if (getAge(dateOfBirth, getToday(dependencies)) >= MINIMUM_MEMBER_AGE) return;
   throw new RefusalError('underage', UNDERAGE_MESSAGE, { field: 'dateOfBirth' });
-}
-
-async function getReferrerId(db: Database, referralCode: string): Promise<string> {
-  const referrer = await db
-    .selectFrom('users')
-    .select('id')
-    .where('referralCode', '=', referralCode)
-    .where('status', '=', 'active')
-    .executeTakeFirst();
-  if (referrer) return referrer.id;
-  const message = 'We do not know that referral code. Check it, or leave it empty.';
-  throw new RefusalError('unknown_referral_code', message, { field: 'referralCode' });
 }
 
 /** No user exists until the code is verified, so nobody can reserve another person's email. */
@@ -38,12 +26,13 @@ export async function startRegistration(
   { fullName, email, phone, dateOfBirth, password, referralCode }: Registration,
 ): Promise<Challenge> {
   assertAdult(dependencies, dateOfBirth);
+  await assertReferralCodeValid(dependencies.db, referralCode);
   const registration: PendingRegistration = {
     fullName,
     email,
     phone,
     dateOfBirth,
-    referrerId: referralCode ? await getReferrerId(dependencies.db, referralCode) : null,
+    referralCode,
     passwordHash: await hashSecret(password),
   };
   return startChallenge(dependencies, {
@@ -60,9 +49,10 @@ export async function completeRegistration(
   encryptedRegistration: Buffer,
 ): Promise<User> {
   const json = scope.cipher.decrypt(encryptedRegistration).toString();
-  const { referrerId, ...details } = JSON.parse(json) as PendingRegistration;
+  const { referralCode, ...details } = JSON.parse(json) as PendingRegistration;
   const consentedAt = scope.clock.now();
   const user = await createUser(scope, { ...details, role: 'member', consentedAt });
+  await recordReferral(scope, user, referralCode);
   // If the reply is lost, a resent code signs the new member in.
   await updateChallenge(scope, challenge, {
     purpose: 'signIn',

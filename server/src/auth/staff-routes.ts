@@ -1,4 +1,4 @@
-import { staffAuthApi, staffUserSchema, type StaffUser } from '@rumbu/contract/staff/auth';
+import { staffAuthApi, type StaffUser } from '@rumbu/contract/staff/auth';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
@@ -8,14 +8,14 @@ import { setPasswordByCode } from './passwords';
 import { createStaffSession, endSessionByToken } from './sessions';
 import { verifySignInCode } from './sign-in';
 import { clearStaffCookie, readStaffCookie, setStaffCookie } from './staff-cookie';
-import { getUser } from './user-lookup';
+import { getStaffUser } from './user-lookup';
 
 export function registerStaffSessionRoutes(app: FastifyInstance, dependencies: Dependencies): void {
   const { db, settings } = dependencies;
 
   async function openSession(reply: FastifyReply, user: User): Promise<StaffUser> {
     setStaffCookie(reply, settings, await createStaffSession(dependencies, user.id));
-    return staffUserSchema.parse(user);
+    return getStaffUser(db, user.id);
   }
 
   registerRoute(app, staffAuthApi.verifyCode, async ({ body, request, reply }) => {
@@ -28,9 +28,7 @@ export function registerStaffSessionRoutes(app: FastifyInstance, dependencies: D
     return openSession(reply, await setPasswordByCode(dependencies, { ...body, realm: 'office' }));
   });
 
-  registerRoute(app, staffAuthApi.getCurrentUser, async ({ actor }) =>
-    staffUserSchema.parse(await getUser(db, actor.userId)),
-  );
+  registerRoute(app, staffAuthApi.getCurrentUser, ({ actor }) => getStaffUser(db, actor.userId));
 
   registerRoute(app, staffAuthApi.signOut, async ({ request, reply }) => {
     const token = readStaffCookie(request);

@@ -1,3 +1,4 @@
+import { staffUserSchema, type StaffUser } from '@rumbu/contract/staff/auth';
 import type { Database } from '../database/connection';
 import type { TransactionScope } from '../dependencies';
 import type { User } from '../users/create-user';
@@ -5,6 +6,17 @@ import type { Realm } from './tables';
 
 export function getUser(db: Database, userId: string): Promise<User> {
   return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
+}
+
+export async function getStaffUser(db: Database, userId: string): Promise<StaffUser> {
+  const user = await db
+    .selectFrom('users')
+    .leftJoin('employers', 'employers.id', 'users.employerId')
+    .selectAll('users')
+    .select('employers.name as employerName')
+    .where('users.id', '=', userId)
+    .executeTakeFirstOrThrow();
+  return staffUserSchema.parse(user);
 }
 
 export function lockUser({ db }: TransactionScope, userId: string): Promise<User> {

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { recordUserActivity } from '@/utils/user-activity';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -17,6 +18,11 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps):
     <Pressable
       {...props}
       role={role}
+      onPress={(event) => {
+        // A screen reader or a keyboard presses without the touch that the idle lock listens for.
+        recordUserActivity();
+        props.onPress?.(event);
+      }}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );

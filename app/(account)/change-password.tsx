@@ -1,0 +1,35 @@
+import { changePasswordSchema } from '@rumbu/contract/api/auth';
+import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
+import type { ReactNode } from 'react';
+import {
+  CredentialFormScreen,
+  finishCredentialChange,
+} from '@/components/auth/credential-form-screen';
+import { NewPasswordField } from '@/components/auth/new-password-field';
+import { PasswordField } from '@/components/ui';
+import { changePassword } from '@/services/auth';
+
+export default function ChangePasswordScreen(): ReactNode {
+  const form = useSchemaForm({
+    schema: changePasswordSchema,
+    initialValues: { currentPassword: '', newPassword: '' },
+    async onSubmit(change) {
+      await changePassword(change);
+      finishCredentialChange('password');
+    },
+  });
+  return (
+    <CredentialFormScreen credential="password" form={form}>
+      <PasswordField
+        label="Current password"
+        autoComplete="current-password"
+        {...form.bindField('currentPassword')}
+      />
+      <NewPasswordField
+        label="New password"
+        onSubmitEditing={form.submitForm}
+        {...form.bindField('newPassword')}
+      />
+    </CredentialFormScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageBackground } from '@/components/common/page-background';
+import { IconButton, KeyboardAvoider, Text } from '@/components/ui';
+import { CORNER, ELEVATION, SPACE } from '@/constants/tokens';
+import { usePalette } from '@/contexts/appearance';
+import { useIsTablet } from '@/hooks/use-is-tablet';
+
+export interface AuthScreenProps extends PropsWithChildren {
+  /** The wordmark, icon disc or avatar above the title. */
+  graphic: ReactNode;
+  title: string;
+  message: string;
+  onBack?: () => void;
+}
+
+/** The centred layout of every screen before Home. On a tablet it sits on a card. */
+export function AuthScreen({
+  graphic,
+  title,
+  message,
+  onBack,
+  children,
+}: AuthScreenProps): ReactNode {
+  const backgroundColor = usePalette().card;
+  const isTablet = useIsTablet();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACE[4];
+  return (
+    <PageBackground>
+      <KeyboardAvoider>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        >
+          {onBack && (
+            <View style={styles.backButton}>
+              <IconButton icon="chevron-left" label="Back" variant="grey" onPress={onBack} />
+            </View>
+          )}
+          <View style={[styles.column, isTablet && [styles.card, { backgroundColor }]]}>
+            <View style={styles.heading}>
+              <View style={styles.graphic}>{graphic}</View>
+              <Text role="heading" variant="figure" align="center" maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              <Text tone="muted" align="center" style={styles.message}>
+                {message}
+              </Text>
+            </View>
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoider>
+    </PageBackground>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE[5],
+    paddingTop: SPACE[4],
+  },
+  backButton: { position: 'absolute', top: SPACE[3], left: SPACE[4], zIndex: 1 },
+  column: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: SPACE[4] },
+  card: { padding: SPACE[8], borderRadius: CORNER.large, boxShadow: ELEVATION.card },
+  heading: { alignItems: 'center', gap: SPACE[2] },
+  graphic: { marginBottom: SPACE[2] },
+  message: { maxWidth: '100%' },
+});

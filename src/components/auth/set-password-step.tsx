@@ -1,0 +1,53 @@
+import { setPasswordFormSchema } from '@rumbu/contract/api/auth';
+import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
+import type { ReactNode } from 'react';
+import { Button, ErrorBanner, IconDisc } from '@/components/ui';
+import { useSession } from '@/contexts/session';
+import { setPassword } from '@/services/auth';
+import { AuthScreen } from './auth-screen';
+import { CodeField } from './code-field';
+import type { EmailChallenge } from './code-step';
+import { NewPasswordField } from './new-password-field';
+import { ResendCodeButton } from './resend-code-button';
+
+interface SetPasswordStepProps {
+  challenge: EmailChallenge;
+  onBack: () => void;
+}
+
+export function SetPasswordStep({ challenge, onBack }: SetPasswordStepProps): ReactNode {
+  const { startPinStep } = useSession();
+  const form = useSchemaForm({
+    schema: setPasswordFormSchema,
+    initialValues: { code: '', password: '' },
+    onSubmit: async (values) => startPinStep(await setPassword(challenge.challengeToken, values)),
+  });
+  const codeField = form.bindField('code');
+  return (
+    <AuthScreen
+      graphic={<IconDisc icon="mail" size={64} />}
+      title="Choose a password"
+      message={`If ${challenge.email} has a Rumbu account, an email is on its way.`}
+      onBack={onBack}
+    >
+      <CodeField {...codeField} />
+      <NewPasswordField
+        label="New password"
+        {...form.bindField('password')}
+        onSubmitEditing={form.submitForm}
+      />
+      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
+      <Button
+        label="Save password"
+        size="large"
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <ResendCodeButton
+        challengeToken={challenge.challengeToken}
+        codeError={codeField.error}
+        onResent={() => form.resetForm({ ...form.values, code: '' })}
+      />
+    </AuthScreen>
+  );
+}
