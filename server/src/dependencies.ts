@@ -8,6 +8,8 @@ import {
   type DatabaseTransaction,
 } from './database/connection';
 import { createClamdScanner, type Scanner } from './documents/scanner';
+import type { Gateway } from './gateway/gateway';
+import { createHyperswitchGateway } from './gateway/hyperswitch';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
 import { createCipher, type Cipher } from './security/cipher';
 import type { Settings } from './settings';
@@ -22,6 +24,7 @@ export interface Dependencies {
   cipher: Cipher;
   mailer: Mailer;
   scanner: Scanner;
+  gateway: Gateway;
 }
 
 /** Dependencies whose `db` is an open transaction. */
@@ -51,6 +54,7 @@ export function createDependencies(settings: Settings, clock: Clock, logger: Log
     cipher: createCipher(settings.DATA_ENCRYPTION_KEY),
     mailer: createSmtpMailer(settings),
     scanner: createClamdScanner(settings.CLAMD_HOST, settings.CLAMD_PORT),
+    gateway: createHyperswitchGateway(settings, logger),
   };
 }
 
