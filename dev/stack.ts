@@ -8,10 +8,12 @@ import {
   type Dependencies,
 } from '../server/src/dependencies';
 import { createLogger } from '../server/src/logger';
+import { WEBHOOK_PATH } from '../server/src/payments/gateway-routes';
 import { readSettings } from '../server/src/settings';
 import { createAdjustableClock, type AdjustableClock } from './clock';
 import { startListening, LOOPBACK } from './listen';
 import { addNetworkFaults, type NetworkFaults } from './network-faults';
+import { startGatewayStandIn, type GatewayStandIn } from './stand-ins/gateway';
 import { startMailStandIn, type MailStandIn } from './stand-ins/mail';
 import { startScannerStandIn, type ScannerStandIn } from './stand-ins/scanner';
 
@@ -37,11 +39,14 @@ export interface Stack {
   network: NetworkFaults;
   mail: MailStandIn;
   scanner: ScannerStandIn;
+  gateway: GatewayStandIn;
   stop(): Promise<void>;
 }
 
 const OPERATOR_ENVIRONMENT = {
   DATA_ENCRYPTION_KEY: Buffer.alloc(32, 'development only').toString('base64'),
+  GATEWAY_API_KEY: 'development-api-key',
+  GATEWAY_WEBHOOK_SECRET: 'development-webhook-secret',
   MAIL_FROM: 'Rumbu <no-reply@rumbu.example>',
   SUPPORT_EMAIL: 'help@rumbu.example',
   SUPPORT_PHONE: '0700 000 0000',
@@ -58,6 +63,15 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   // The socket opens first, because the settings need its port.
   const httpServer = createServer({ keepAliveTimeout: 72_000 });
   const apiUrl = `http://${host}:${await startListening(httpServer, ports.api, host)}`;
+  const clock = createAdjustableClock();
+  const gateway = await startGatewayStandIn({
+    host,
+    port: ports.gateway,
+    apiKey: OPERATOR_ENVIRONMENT.GATEWAY_API_KEY,
+    webhookUrl: `${apiUrl}${WEBHOOK_PATH}`,
+    webhookSecret: OPERATOR_ENVIRONMENT.GATEWAY_WEBHOOK_SECRET,
+    clock,
+  });
 
   const environment = {
     ...OPERATOR_ENVIRONMENT,
@@ -66,13 +80,10 @@ export async function startStack(options: StackOptions): Promise<Stack> {
     SMTP_URL: `smtp://${LOOPBACK}:${mail.port}`,
     CLAMD_HOST: LOOPBACK,
     CLAMD_PORT: String(scanner.port),
-    GATEWAY_URL: apiUrl,
-    GATEWAY_API_KEY: 'development-api-key',
-    GATEWAY_WEBHOOK_SECRET: 'development-webhook-secret',
+    GATEWAY_URL: gateway.url,
     ...options.environment,
   };
   const settings = readSettings(environment);
-  const clock = createAdjustableClock();
   const logger = createLogger(settings.LOG_LEVEL, options.logDestination);
   const dependencies = createDependencies(settings, clock, logger);
   const app = await buildApp(dependencies);
@@ -81,11 +92,12 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   httpServer.on('request', app.routing);
 
   async function stop(): Promise<void> {
+    await gateway.stop();
     httpServer.close().closeAllConnections();
     await app.close();
     await closeDependencies(dependencies);
     mail.stop();
     scanner.stop();
   }
-  return { apiUrl, environment, app, dependencies, clock, network, mail, scanner, stop };
+  return { apiUrl, environment, app, dependencies, clock, network, mail, scanner, gateway, stop };
 }

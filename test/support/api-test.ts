@@ -16,6 +16,7 @@ export const test = baseTest.extend<{ fileStack: TestStack; stack: TestStack }>(
     fileStack.clock.setTime(new Date());
     fileStack.mail.isDown = false;
     fileStack.scanner.isDown = false;
+    fileStack.gateway.resetFaults();
     await provide(fileStack);
   },
 });
