@@ -4,9 +4,8 @@ import { definePreparedStatement } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
 import { buildContributionTotalsSql } from '../reports/contribution-totals';
-import { REVERSED_AMOUNT_SQL } from '../transactions/list';
+import { buildRecentTransactionsSql } from '../transactions/list';
 
-const RECENT_TRANSACTION_COUNT = 3;
 const CHART_MONTH_COUNT = 6;
 
 // Amounts are cast to text, because a JSON number would be parsed as a float.
@@ -35,21 +34,7 @@ const selectHome = definePreparedStatement<
        where owner_user_id = users.id and child_id is not null and closed_at is null
      ) as children,
      ${buildContributionTotalsSql('account.id', 'month', CHART_MONTH_COUNT)} as monthly_totals,
-     to_json(array(
-       select json_build_object(
-         'id', id,
-         'reference', reference,
-         'kind', kind,
-         'direction', direction,
-         'contributionType', contribution_type,
-         'amount', amount::text,
-         'reversedAmount', ${REVERSED_AMOUNT_SQL}::text,
-         'sourceReference', source_reference,
-         'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-       )
-       from transactions where account_id = account.id
-       order by created_at desc, id desc limit ${RECENT_TRANSACTION_COUNT}
-     )) as recent_transactions
+     ${buildRecentTransactionsSql('account.id')} as recent_transactions
    from users
    left join account_values as account on account.owner_user_id = users.id and account.child_id is null
    where users.id = $memberId`,

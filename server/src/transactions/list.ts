@@ -9,11 +9,32 @@ import type { Database } from '../database/connection';
 import { fetchPage, mapPage } from '../database/pagination';
 import { buildSearchCondition, type TransactionExpressionBuilder } from './search';
 
+const RECENT_TRANSACTION_COUNT = 3;
+
 /** A scalar subquery on a row of `transactions`. It is null when the row has no reversal. */
 export const REVERSED_AMOUNT_SQL = `(
   select sum(reversal.amount) from transactions as reversal
   where reversal.reversed_transaction_id = transactions.id
 )`;
+
+/** An expression that yields an account's latest `Transaction[]` as JSON. `accountIdSql` is a qualified column. */
+export function buildRecentTransactionsSql(accountIdSql: string): string {
+  return `to_json(array(
+    select json_build_object(
+      'id', id,
+      'reference', reference,
+      'kind', kind,
+      'direction', direction,
+      'contributionType', contribution_type,
+      'amount', amount::text,
+      'reversedAmount', ${REVERSED_AMOUNT_SQL}::text,
+      'sourceReference', source_reference,
+      'createdAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    )
+    from transactions where account_id = ${accountIdSql}
+    order by created_at desc, id desc limit ${RECENT_TRANSACTION_COUNT}
+  ))`;
+}
 
 function buildFilterCondition(
   builder: TransactionExpressionBuilder,
