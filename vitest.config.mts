@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
-    include: ['test/{unit,api,faults}/**/*.test.ts'],
+    include: ['test/{unit,api,release,faults}/**/*.test.ts'],
     globalSetup: 'test/support/database.ts',
     isolate: false,
     maxWorkers: 3,
