@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { amountInputSchema, createParsedTextSchema } from '../schemas';
+import { ADULT_AGE } from './dates';
 import { Decimal, formatNaira, MAX_CONTRIBUTION } from './money';
 import { MAX_RETIREMENT_AGE } from './projection';
 
-const MIN_CURRENT_AGE = 18;
 const MAX_PROJECTED_AMOUNT = '10000000000.00';
 const MAX_RETURN_PERCENT = 30;
 const MAX_INFLATION_PERCENT = 100;
@@ -43,8 +43,8 @@ const returnPercentSchema = createPercentSchema(MAX_RETURN_PERCENT);
 
 export const projectionInputSchema = z
   .object({
-    currentAge: createAgeSchema(MIN_CURRENT_AGE, MAX_RETIREMENT_AGE - 1),
-    retirementAge: createAgeSchema(MIN_CURRENT_AGE + 1, MAX_RETIREMENT_AGE),
+    currentAge: createAgeSchema(ADULT_AGE, MAX_RETIREMENT_AGE - 1),
+    retirementAge: createAgeSchema(ADULT_AGE + 1, MAX_RETIREMENT_AGE),
     balance: projectedAmountSchema,
     monthly: createAmountSchema(MAX_CONTRIBUTION),
     returnPercent: returnPercentSchema,
