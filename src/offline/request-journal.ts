@@ -53,8 +53,29 @@ export function createRequestJournal<Body>(options: RequestJournalOptions): Requ
     return request;
   }
 
-  // A failed removal must not hide the outcome. It leaves a Retry that returns the same outcome.
-  const freeKey = (): Promise<void> => storage.removeItem(storageKey).catch(() => undefined);
+  /** Compares the key, because a late reply must not free the key of a newer request. */
+  async function freeKey({ idempotencyKey }: UnresolvedRequest<Body>): Promise<void> {
+    try {
+      const stored = await loadRequest();
+      if (stored?.idempotencyKey === idempotencyKey) await storage.removeItem(storageKey);
+    } catch {
+      // A storage error must not hide the outcome. It leaves a Retry that returns the same outcome.
+    }
+  }
+
+  async function awaitOutcome<Result>(
+    request: UnresolvedRequest<Body>,
+    response: Promise<Result>,
+  ): Promise<Result> {
+    try {
+      const result = await response;
+      await freeKey(request);
+      return result;
+    } catch (error) {
+      if (error instanceof ApiError && error.recorded) await freeKey(request);
+      throw error;
+    }
+  }
 
   return {
     loadRequest,
@@ -62,12 +83,8 @@ export function createRequestJournal<Body>(options: RequestJournalOptions): Requ
       if (isSending) throw new UserFacingError('This request is already being sent.');
       isSending = true;
       try {
-        const result = await transmit(await saveRequest(body));
-        await freeKey();
-        return result;
-      } catch (error) {
-        if (error instanceof ApiError && error.recorded) await freeKey();
-        throw error;
+        const request = await saveRequest(body);
+        return await awaitOutcome(request, transmit(request));
       } finally {
         isSending = false;
       }
@@ -78,7 +95,7 @@ export function createRequestJournal<Body>(options: RequestJournalOptions): Requ
       const result = await callApi(idempotencyApi.voidKey, {
         params: { key: request.idempotencyKey },
       });
-      await freeKey();
+      await freeKey(request);
       return result;
     },
   };
