@@ -15,6 +15,8 @@ export interface CallOptions {
   accessToken?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** `progress` runs from 0 to 1. */
+  onUploadProgress?: (event: { progress?: number }) => void;
 }
 
 type CallInput<E extends Endpoint> = EndpointInput<E> & CallOptions;
@@ -96,6 +98,7 @@ async function sendRequest(
       },
       responseType: expectsBytes ? 'arraybuffer' : undefined,
       signal: request.signal,
+      onUploadProgress: request.onUploadProgress,
       timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
       validateStatus: null,
       transitional: { clarifyTimeoutError: true },
