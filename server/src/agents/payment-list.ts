@@ -1,0 +1,63 @@
+import type { Page } from '@rumbu/contract';
+import { agentReferenceSchema } from '@rumbu/contract/api/agent-contributions';
+import type { AgentPayment, AgentPaymentQuery } from '@rumbu/contract/staff/agent-payments';
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/connection';
+import { fetchPage, mapPage } from '../database/pagination';
+import { contributionStatus } from './contribution-status';
+import { matchesSearch } from './members';
+
+/** The test of `state` lets the planner use its index. */
+function hasStatus(status: 'credited' | 'held'): RawBuilder<boolean> {
+  return sql`agent_contributions.state = ${status} and ${contributionStatus} = ${status}`;
+}
+
+/** A whole reference is an index lookup. Any other search scans the rows. */
+function buildSearchCondition(search: string): RawBuilder<boolean> {
+  const reference = search.replace(/[\s-]/g, '').toUpperCase();
+  const isReference = agentReferenceSchema.safeParse(reference).success && /\d/.test(reference);
+  if (isReference) return sql`agent_contributions.reference = ${reference}`;
+  return matchesSearch(search, [
+    'agentContributions.reference',
+    'member.searchName',
+    'member.memberNumber',
+    'agent.searchName',
+  ]);
+}
+
+export async function listAgentPayments(
+  db: Database,
+  { status, search, ...pageQuery }: AgentPaymentQuery,
+): Promise<Page<AgentPayment>> {
+  let query = db
+    .selectFrom('agentContributions')
+    .innerJoin('users as member', 'member.id', 'agentContributions.memberId')
+    .innerJoin('users as agent', 'agent.id', 'agentContributions.agentId')
+    .leftJoin('bankMatches', 'bankMatches.transactionId', 'agentContributions.transactionId')
+    .leftJoin('transactions', 'transactions.id', 'agentContributions.transactionId')
+    .selectAll('agentContributions')
+    .select('transactions.reference as transactionReference')
+    .select(['member.fullName as memberName', 'member.memberNumber', 'agent.fullName as agentName'])
+    .select(['bankMatches.bankReference', contributionStatus.as('status')]);
+  if (status !== 'all') query = query.where(hasStatus(status));
+  if (search) query = query.where(buildSearchCondition(search));
+  const order = status === 'all' ? 'desc' : 'asc';
+  const page = await fetchPage(query, pageQuery, { table: 'agentContributions', order });
+  return mapPage(page, (payment) => ({
+    ...payment,
+    recordedAt: payment.recordedAt.toISOString(),
+    receivedAt: payment.createdAt.toISOString(),
+  }));
+}
+
+export async function countAgentPayments(
+  db: Database,
+  status: 'credited' | 'held',
+): Promise<number> {
+  const { paymentCount } = await db
+    .selectFrom('agentContributions')
+    .select(({ fn }) => fn.countAll<number>().as('paymentCount'))
+    .where(hasStatus(status))
+    .executeTakeFirstOrThrow();
+  return paymentCount;
+}
