@@ -7,7 +7,7 @@ export function getQueuePrefix(agentId: string): string {
   return `${QUEUE_PREFIX}${agentId}.`;
 }
 
-export function getCachePrefix(agentId: string, collection: 'members' | 'context'): string {
+export function getCachePrefix(agentId: string, collection: string): string {
   return `${CACHE_PREFIX}${agentId}.${collection}.`;
 }
 

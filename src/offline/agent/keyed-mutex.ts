@@ -1,0 +1,15 @@
+/** Runs `task` after every earlier task with the same `key` has settled. */
+export type KeyedMutex = <Result>(key: string, task: () => Promise<Result>) => Promise<Result>;
+
+export function createKeyedMutex(): KeyedMutex {
+  const lastTasks = new Map<string, Promise<unknown>>();
+  return async (key, task) => {
+    const result = (lastTasks.get(key) ?? Promise.resolve()).then(task, task);
+    lastTasks.set(key, result);
+    try {
+      return await result;
+    } finally {
+      if (lastTasks.get(key) === result) lastTasks.delete(key);
+    }
+  };
+}
