@@ -5,3 +5,7 @@ import { showNotice } from '@/components/ui';
 export function openExternalLink(url: string): void {
   openURL(url).catch(() => showNotice('No app on this phone can open that.', 'danger'));
 }
+
+export function callPhoneNumber(phone: string): void {
+  openExternalLink(`tel:${phone.replace(/\(0\)|[^\d+]/g, '')}`);
+}

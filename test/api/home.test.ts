@@ -3,6 +3,7 @@ import { homeApi } from '@rumbu/contract/api/home';
 import { expect } from 'vitest';
 import { createChildAccount } from '../../dev/factories/child-accounts';
 import { postContribution } from '../../dev/factories/contributions';
+import { startPayment } from '../../dev/factories/payments';
 import { publishTodaysPrice } from '../../dev/factories/pfas';
 import { createMember, createSampleUser } from '../../dev/factories/users';
 import { runInTransaction } from '../../server/src/dependencies';
@@ -60,6 +61,15 @@ test('Home counts unread notifications', async ({ stack }) => {
     notifyUser(scope, { userId: member.id, title: 'Verified', body: 'Done', subject: 'kyc' }),
   );
   expect((await getHome(stack, member)).unreadCount).toBe(1);
+});
+
+test('Home counts a payment that has no outcome, but not its amount', async ({ stack }) => {
+  const member = await createMember(stack.dependencies);
+  await startPayment(stack, member);
+  expect(await getHome(stack, member)).toMatchObject({
+    pendingPaymentCount: 1,
+    account: { totalValue: '0.00' },
+  });
 });
 
 test('Home stays under 2 KB with a long history', async ({ stack }) => {

@@ -4,6 +4,7 @@ import { amountSchema, kycStatusSchema } from '../schemas';
 import { accountFiguresSchema } from './accounts';
 import { contributionTotalSchema } from './reports';
 import { transactionSchema } from './transactions';
+import { pensionerSummarySchema } from './withdrawals';
 
 export const homeSchema = z.object({
   /** Null until the member has submitted KYC. */
@@ -14,6 +15,9 @@ export const homeSchema = z.object({
   kycStatus: kycStatusSchema,
   bankAccountStatus: kycStatusSchema,
   unreadCount: z.number(),
+  pendingPaymentCount: z.number(),
+  /** Null for a contributor. */
+  pensionerSummary: pensionerSummarySchema.nullable(),
 });
 export type Home = z.infer<typeof homeSchema>;
 

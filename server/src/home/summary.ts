@@ -5,13 +5,16 @@ import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
 import { buildContributionTotalsSql } from '../reports/contribution-totals';
 import { buildRecentTransactionsSql } from '../transactions/list';
+import { getPensionerSummary } from '../withdrawals/pensioner-summary';
 
 const CHART_MONTH_COUNT = 6;
+
+type HomeRow = Omit<Home, 'pensionerSummary'> & { isRetired: boolean };
 
 // Amounts are cast to text, because a JSON number would be parsed as a float.
 const selectHome = definePreparedStatement<
   { memberId: string; today: string; timeZone: string },
-  Home
+  HomeRow
 >(
   'select_home',
   `select
@@ -20,6 +23,10 @@ const selectHome = definePreparedStatement<
        (select status from bank_accounts where user_id = users.id and replaced_at is null), 'none'
      ) as bank_account_status,
      (select count(*) from notifications where user_id = users.id and not is_read) as unread_count,
+     (
+       select count(*) from payments where user_id = users.id and status in ('awaitingCard', 'processing')
+     ) as pending_payment_count,
+     users.retired_at is not null as is_retired,
      case when account.id is not null then json_build_object(
        'id', account.id,
        'pfaName', account.pfa_name,
@@ -47,5 +54,8 @@ export async function getHome(dependencies: Dependencies, memberId: string): Pro
     timeZone: dependencies.settings.policy.timeZone,
   });
   if (!home) throw new NotFoundError('member');
-  return home;
+  const pensionerSummary = home.isRetired
+    ? await getPensionerSummary(dependencies, memberId)
+    : null;
+  return { ...home, pensionerSummary };
 }

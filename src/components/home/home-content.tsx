@@ -2,30 +2,48 @@ import type { Home } from '@rumbu/contract/api/home';
 import type { ReactNode } from 'react';
 import { Columns } from '@/components/common/columns';
 import { HomeChartCard } from '@/components/plan/home-chart-card';
+import { PensionerSummary } from '@/components/withdrawals/pensioner-summary';
 import { ChildrenSummary } from './children-summary';
 import { GettingStarted } from './getting-started';
+import { PendingPaymentsNotice } from './pending-payments-notice';
 import { RecentTransactions } from './recent-transactions';
 import { Shortcuts, type Shortcut } from './shortcuts';
 import { ValueCard } from './value-card';
 import { VerificationBanners } from './verification-banners';
 
-const SHORTCUTS: Shortcut[] = [
+const STATEMENTS_SHORTCUT: Shortcut = {
+  label: 'Statements',
+  icon: 'file-text',
+  tone: 'info',
+  href: '/statements',
+};
+
+const CONTRIBUTOR_SHORTCUTS: Shortcut[] = [
   { label: 'Withdraw', icon: 'arrow-up-right', tone: 'warning', href: '/withdraw' },
   { label: 'Schedules', icon: 'repeat', tone: 'primary', href: '/schedules' },
   { label: 'Children', icon: 'smile', tone: 'success', href: '/children' },
-  { label: 'Statements', icon: 'file-text', tone: 'info', href: '/statements' },
+  STATEMENTS_SHORTCUT,
+];
+
+const PENSIONER_SHORTCUTS: Shortcut[] = [
+  STATEMENTS_SHORTCUT,
+  { label: 'Bank account', icon: 'briefcase', tone: 'primary', href: '/bank-account' },
+  { label: 'Get help', icon: 'phone', tone: 'success', href: '/support' },
 ];
 
 export function HomeContent({ home }: { home: Home }): ReactNode {
-  if (!home.account) return <GettingStarted />;
+  const { account, pensionerSummary } = home;
+  if (!account) return <GettingStarted />;
   return (
     <>
       <VerificationBanners home={home} />
+      <PendingPaymentsNotice count={home.pendingPaymentCount} />
       <Columns
         start={
           <>
-            <ValueCard account={home.account} />
-            <Shortcuts shortcuts={SHORTCUTS} />
+            {pensionerSummary && <PensionerSummary summary={pensionerSummary} />}
+            <ValueCard account={account} />
+            <Shortcuts shortcuts={pensionerSummary ? PENSIONER_SHORTCUTS : CONTRIBUTOR_SHORTCUTS} />
             <ChildrenSummary summary={home.children} />
           </>
         }

@@ -2,15 +2,14 @@ import { formatDate, formatNaira, formatSignedNaira } from '@rumbu/contract';
 import type { AccountFigures } from '@rumbu/contract/api/accounts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Figure, HeadlineCard, IconButton, Inline, Text } from '@/components/ui';
+import { HideAmountsButton } from '@/components/common/hide-amounts-button';
+import { Figure, HeadlineCard, Inline, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { useAmountMask } from '@/hooks/use-amount-mask';
-import { usePreference } from '@/hooks/use-preference';
 
 export function ValueCard({ account }: { account: AccountFigures }): ReactNode {
   const { onGradient } = usePalette();
-  const [areAmountsHidden, setAreAmountsHidden] = usePreference('areAmountsHidden');
   const maskAmounts = useAmountMask();
   return (
     <HeadlineCard>
@@ -42,12 +41,7 @@ export function ValueCard({ account }: { account: AccountFigures }): ReactNode {
         />
       </Inline>
       <View style={styles.hideSwitch}>
-        <IconButton
-          icon={areAmountsHidden ? 'eye-off' : 'eye'}
-          label={areAmountsHidden ? 'Show amounts' : 'Hide amounts'}
-          tone="onGradient"
-          onPress={() => setAreAmountsHidden(!areAmountsHidden)}
-        />
+        <HideAmountsButton />
       </View>
     </HeadlineCard>
   );

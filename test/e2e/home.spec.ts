@@ -1,0 +1,80 @@
+import { publishTodaysPrice } from '../../dev/factories/pfas';
+import { createMember, createSampleUser } from '../../dev/factories/users';
+import { signIn, unlockApp } from './support/auth';
+import { expect, test } from './support/fixtures';
+import { createFundedMember } from './support/member';
+
+const getFigure = (page, name) => page.getByRole('group', { name });
+
+test('Home shows the total value, the balance and the growth', async ({ page, stack }) => {
+  const member = await createFundedMember(stack);
+  await publishTodaysPrice(stack.dependencies, member.pfaId, '0.9500');
+  await signIn(page, stack, member);
+  await expect(getFigure(page, 'Total value: ₦9,500.00')).toBeVisible();
+  await expect(getFigure(page, 'Balance: ₦10,000.00')).toBeVisible();
+  await expect(getFigure(page, 'Growth: −₦500.00')).toBeVisible();
+});
+
+test('a launch reaches Home in three requests', async ({ page, stack }) => {
+  await signIn(page, stack, await createFundedMember(stack));
+  await getFigure(page, 'Total value').waitFor();
+  const paths = [];
+  page.on('request', (request) => {
+    if (request.url().startsWith(stack.apiUrl)) paths.push(new URL(request.url()).pathname);
+  });
+  await page.goto('/');
+  await unlockApp(page);
+  await getFigure(page, 'Total value').waitFor();
+  expect(paths).toEqual(['/app/version', '/auth/unlock', '/home']);
+});
+
+test('the hide switch masks every amount, also after a restart', async ({ page, stack }) => {
+  await signIn(page, stack, await createFundedMember(stack));
+  await page.getByRole('button', { name: 'Hide amounts' }).click();
+  await page.reload();
+  await unlockApp(page);
+  await getFigure(page, 'Total value: ₦••••••').waitFor();
+  expect(await page.content()).not.toMatch(/₦\d/);
+});
+
+test('a member without an account is led to KYC', async ({ page, stack }) => {
+  await signIn(page, stack, await createSampleUser(stack.dependencies, 'member'));
+  await page.getByRole('button', { name: 'Verify your identity' }).click();
+  await expect(page).toHaveURL(/\/kyc$/);
+});
+
+test('Home says that KYC was rejected', async ({ page, stack }) => {
+  await signIn(page, stack, await createMember(stack.dependencies, { kycStatus: 'rejected' }));
+  await expect(page.getByText('We could not verify your identity')).toBeVisible();
+});
+
+const FAILURES = [
+  {
+    name: 'a lost connection',
+    message: 'No internet connection',
+    failRequest: (route) => route.abort('internetdisconnected'),
+  },
+  {
+    name: 'a timeout',
+    message: 'The connection is too slow right now. Please try again.',
+    failRequest: (route) => route.abort('timedout'),
+  },
+  {
+    name: 'a 5xx response',
+    message: 'Rumbu is having trouble right now. Please try again in a moment.',
+    failRequest: (route) => route.fulfill({ status: 502, body: 'Bad Gateway' }),
+  },
+];
+
+for (const { name, message, failRequest } of FAILURES) {
+  test(`after ${name}, Home shows a message whose Retry loads it`, async ({ page, stack }) => {
+    await page.route(`${stack.apiUrl}/home`, failRequest);
+    // A successful connection probe would reload Home before Retry is pressed.
+    await page.route(`${stack.apiUrl}/health`, failRequest);
+    await signIn(page, stack, await createFundedMember(stack));
+    await expect(page.getByRole('heading', { name: message })).toBeVisible();
+    await page.unroute(`${stack.apiUrl}/home`);
+    await page.getByRole('button', { name: 'Retry' }).last().click();
+    await expect(getFigure(page, 'Total value: ₦10,000.00')).toBeVisible();
+  });
+}
