@@ -9,6 +9,7 @@ import { homeQuery } from '@/services/home';
 const TABS: TabDefinition[] = [
   { name: 'home', label: 'Home', icon: 'home' },
   { name: 'transactions', label: 'Transactions', icon: 'list' },
+  { name: 'plan', label: 'Plan', icon: 'bar-chart-2' },
   { name: 'more', label: 'More', icon: 'menu' },
 ];
 
