@@ -1,11 +1,11 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { documentsApi, getChunkLength, type DocumentKind } from '@rumbu/contract/api/documents';
+import type { DocumentKind } from '@rumbu/contract/api/documents';
 import type { ApiClient } from '@rumbu/contract/client';
 import type { Dependencies } from '../../server/src/dependencies';
 import { createId } from '../../server/src/ids';
-import type { LocalDocument } from '../../src/offline/uploads';
+import { uploadDocument, type LocalDocument } from '../../src/offline/uploads';
 
 export function getSampleFilePath(fileName: string): string {
   return fileURLToPath(new URL(`../sample-files/${fileName}`, import.meta.url));
@@ -33,22 +33,20 @@ export function buildLocalDocument(
   return { id, kind, childId, sha256, totalBytes: content.length, fileName: id };
 }
 
-/** Uploads a whole file through the API, and returns the document's id. */
+/** Uploads through the API with the app's own uploader, and returns the document's id. */
 export async function uploadSampleDocument(
   callApi: ApiClient,
   kind: DocumentKind,
   { content = SAMPLE_FILES[kind], childId }: DocumentOptions = {},
 ): Promise<string> {
-  const upload = buildLocalDocument(kind, { content, childId });
-  const { id, totalBytes } = await callApi(documentsApi.startUpload, { body: upload });
-  const chunkLength = getChunkLength(totalBytes, 0);
-  for (let offset = 0; offset < totalBytes; offset += chunkLength) {
-    await callApi(documentsApi.uploadChunk, {
-      params: { documentId: id },
-      query: { offset, totalBytes },
-      body: content.subarray(offset, offset + chunkLength),
-    });
-  }
+  const files = {
+    readBytes: async (_name: string, offset: number, length: number) =>
+      new Uint8Array(content.subarray(offset, offset + length)),
+  };
+  const { id } = await uploadDocument(
+    { callApi, files },
+    buildLocalDocument(kind, { content, childId }),
+  );
   return id;
 }
 

@@ -23,8 +23,12 @@ const pendingBankAccountSchema = z.object({
 });
 export type PendingBankAccount = z.infer<typeof pendingBankAccountSchema>;
 
+export const bankAccountApprovalSchema = approvalSchema.extend({
+  isConfirmedWithMember: z.boolean().default(false),
+});
+
 const bankAccountDecisionSchema = z.discriminatedUnion('status', [
-  approvalSchema.extend({ isConfirmedWithMember: z.boolean().default(false) }),
+  bankAccountApprovalSchema,
   rejectionSchema,
 ]);
 export type BankAccountDecision = z.output<typeof bankAccountDecisionSchema>;
@@ -36,7 +40,7 @@ export const staffBankAccountsApi = {
     summary: 'List the bank accounts to verify, oldest first',
     access: ['administrator'],
     query: pageQuerySchema,
-    response: createPageSchema(pendingBankAccountSchema),
+    response: createPageSchema(pendingBankAccountSchema).extend({ waitingCount: z.number() }),
   }),
   decideBankAccount: defineEndpoint({
     method: 'POST',

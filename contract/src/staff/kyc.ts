@@ -66,7 +66,7 @@ export const staffKycApi = {
     summary: 'List KYC submissions: pending ones oldest first, decided ones newest first',
     access,
     query: pageQuerySchema.extend({ filter: kycFilterSchema.default('pending') }),
-    response: createPageSchema(kycQueueItemSchema),
+    response: createPageSchema(kycQueueItemSchema).extend({ waitingCount: z.number() }),
   }),
   getReview: defineEndpoint({
     method: 'GET',

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { registerBankAccountRoutes } from './routes';
 
-export const bankAccountsFeature: Feature = {};
+export const bankAccountsFeature: Feature = { routes: [registerBankAccountRoutes] };

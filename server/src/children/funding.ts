@@ -4,8 +4,7 @@ import { getToday } from '../clock';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError, RefusalError } from '../errors';
 
-/** A condition on a query that selects from `children`. */
-export const HAS_CLEAN_CERTIFICATE = sql<boolean>`exists (
+const HAS_CLEAN_CERTIFICATE = sql<boolean>`exists (
   select from documents where documents.child_id = children.id and documents.scan_status = 'clean'
 )`;
 

@@ -1,3 +1,8 @@
 import type { Feature } from '../feature';
+import { processChildrenOfAge } from './coming-of-age';
+import { registerChildRoutes, registerStaffChildRoutes } from './routes';
 
-export const childrenFeature: Feature = {};
+export const childrenFeature: Feature = {
+  routes: [registerChildRoutes, registerStaffChildRoutes],
+  sweeps: { processChildrenOfAge },
+};

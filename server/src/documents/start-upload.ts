@@ -3,6 +3,7 @@ import { subDays } from 'date-fns';
 import { secondsInHour } from 'date-fns/constants';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connection';
+import { countRows } from '../database/count';
 import type { TransactionScope } from '../dependencies';
 import { ConflictError, NotFoundError, RateLimitError, RefusalError } from '../errors';
 import { lockUser } from '../users/lock-user';
@@ -12,12 +13,12 @@ export const DAILY_UPLOAD_LIMITS = { member: 30, agent: 400 };
 const MAX_DOCUMENTS_PER_CHILD = 5;
 
 async function assertBelowDailyLimit({ db, clock }: TransactionScope, actor: Actor): Promise<void> {
-  const { uploadCount } = await db
-    .selectFrom('documents')
-    .select(({ fn }) => fn.countAll<number>().as('uploadCount'))
-    .where('uploaderUserId', '=', actor.userId)
-    .where('createdAt', '>', subDays(clock.now(), 1))
-    .executeTakeFirstOrThrow();
+  const uploadCount = await countRows(
+    db
+      .selectFrom('documents')
+      .where('uploaderUserId', '=', actor.userId)
+      .where('createdAt', '>', subDays(clock.now(), 1)),
+  );
   const limit = DAILY_UPLOAD_LIMITS[actor.role === 'agent' ? 'agent' : 'member'];
   if (uploadCount < limit) return;
   const message = `You can upload ${limit} documents a day. Please try again tomorrow.`;
@@ -35,14 +36,14 @@ async function assertChildAcceptsDocument(
     .where('id', '=', childId)
     .where('parentUserId', '=', parentId)
     .executeTakeFirstOrThrow(() => new NotFoundError('child'));
-  const storedDocuments = await db
-    .selectFrom('documents')
-    .select('id')
-    .where('childId', '=', childId)
-    .where('uploadState', '=', 'uploaded')
-    .where('scanStatus', '<>', 'rejected')
-    .execute();
-  if (storedDocuments.length < MAX_DOCUMENTS_PER_CHILD) return;
+  const storedCount = await countRows(
+    db
+      .selectFrom('documents')
+      .where('childId', '=', childId)
+      .where('uploadState', '=', 'uploaded')
+      .where('scanStatus', '<>', 'rejected'),
+  );
+  if (storedCount < MAX_DOCUMENTS_PER_CHILD) return;
   const message = `A child can have up to ${MAX_DOCUMENTS_PER_CHILD} documents.`;
   throw new RefusalError('too_many_documents', message);
 }

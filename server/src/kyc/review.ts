@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/record';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connection';
+import { countRows } from '../database/count';
 import { fetchPage, mapPage } from '../database/pagination';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
@@ -25,7 +26,7 @@ export async function listSubmissions(
   db: Database,
   actor: Actor,
   { filter, ...pageQuery }: PageQuery & { filter: KycFilter },
-): Promise<Page<KycQueueItem>> {
+): Promise<Page<KycQueueItem> & { waitingCount: number }> {
   const current = db
     .selectFrom('kycSubmissions')
     .innerJoin('users', 'users.id', 'kycSubmissions.userId')
@@ -40,7 +41,10 @@ export async function listSubmissions(
       : current.where('kycSubmissions.status', '=', filter);
   const order = filter === 'pending' ? 'asc' : 'desc';
   const page = await fetchPage(filtered, pageQuery, { table: 'kycSubmissions', order });
-  return mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
+  return {
+    ...mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
+    waitingCount: await countRows(current.where('kycSubmissions.status', '=', 'pending')),
+  };
 }
 
 export async function getKycReview(
