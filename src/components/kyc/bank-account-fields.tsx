@@ -1,10 +1,12 @@
-import type { BankAccountInput } from '@rumbu/contract/api/bank-accounts';
+import {
+  ACCOUNT_NUMBER_LENGTH,
+  MAX_ACCOUNT_NAME_LENGTH,
+  type BankAccountInput,
+} from '@rumbu/contract/api/bank-accounts';
 import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
 import { isValidNuban } from '@rumbu/contract/rules/nuban';
 import type { ReactNode } from 'react';
 import { Banner, DigitsField, SelectField, TextField } from '@/components/ui';
-
-const ACCOUNT_NUMBER_LENGTH = 10;
 
 interface BankAccountFieldsProps {
   bindField: (name: keyof BankAccountInput) => FieldBinding<string>;
@@ -41,6 +43,7 @@ export function BankAccountFields({ bindField, banks }: BankAccountFieldsProps):
         label="Name on the account"
         help="It must match the name on the ID."
         icon="user"
+        maxLength={MAX_ACCOUNT_NAME_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
       />

@@ -35,7 +35,7 @@ interface PhotoFieldProps extends Omit<FieldBinding<LocalDocument | null>, 'onCh
   kind: DocumentKind;
   /** Names the form across restarts, so that a photo picked meanwhile returns to the right one. */
   recoveryKey: string;
-  onChange: (document: LocalDocument) => void;
+  onChange: (document: LocalDocument) => unknown;
 }
 
 /** Captures or picks a document and keeps it on the phone. It deletes the file that it replaces. */
@@ -51,7 +51,7 @@ export function PhotoField({
   const fieldKey = `${recoveryKey}.${kind}`;
   const documentImport = useDocumentImport(kind, fieldKey, async (document) => {
     setIsCameraOpen(false);
-    onChange(document);
+    await onChange(document);
     if (value) await files.deleteFile(value.fileName);
   });
   const galleryAction: ButtonProps = {

@@ -1,0 +1,79 @@
+import { newChildSchema, type NewChild } from '@rumbu/contract/api/children';
+import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import * as z from 'zod';
+import { QueryView } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { PfaField } from '@/components/kyc/pfa-field';
+import { PhotoField } from '@/components/kyc/photo-field';
+import { Button, ErrorBanner } from '@/components/ui';
+import { invalidateServerData } from '@/config/query-client';
+import { useDevice } from '@/contexts/device';
+import type { FormDraft } from '@/hooks/use-form-draft';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import type { LocalDocument } from '@/offline/uploads';
+import { startCertificateUpload } from '@/services/certificate-uploads';
+import { addChild } from '@/services/children';
+import { referenceDataQuery } from '@/services/reference-data';
+import { ChildDetailsFields } from './child-details-fields';
+
+export const ADD_CHILD_HEADER = { overline: 'Children', title: 'Add a child' };
+
+export interface AddChildValues extends NewChild {
+  certificate: LocalDocument | null;
+}
+
+const addChildFormSchema = newChildSchema.extend({
+  certificate: z.custom<LocalDocument>(Boolean, 'Add the birth certificate.'),
+});
+
+interface AddChildFormProps {
+  draft: FormDraft<AddChildValues>;
+  initialValues: AddChildValues;
+}
+
+export function AddChildForm({ draft, initialValues }: AddChildFormProps): ReactNode {
+  const { files } = useDevice();
+  const referenceData = useScreenQuery(referenceDataQuery);
+  const form = useSchemaForm({
+    schema: addChildFormSchema,
+    initialValues,
+    async onSubmit({ certificate, ...newChild }) {
+      const { id: childId } = await addChild(newChild);
+      await startCertificateUpload(files, childId, certificate);
+      await draft.clearValues();
+      void invalidateServerData();
+      router.replace({ pathname: '/child', params: { childId } });
+    },
+  });
+  const { values } = form;
+  useEffect(() => draft.saveValues(values), [draft, values]);
+
+  return (
+    <Screen
+      {...ADD_CHILD_HEADER}
+      footer={
+        <>
+          <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
+          <Button
+            label="Open account"
+            size="large"
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }
+    >
+      <ChildDetailsFields bindField={form.bindField} />
+      <PhotoField
+        {...form.bindField('certificate')}
+        kind="birthCert"
+        recoveryKey={draft.storageKey}
+      />
+      <QueryView query={referenceData}>
+        {({ pfas }) => <PfaField {...form.bindField('pfaId')} pfas={pfas} />}
+      </QueryView>
+    </Screen>
+  );
+}

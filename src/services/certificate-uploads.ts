@@ -1,0 +1,85 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { ApiError } from '@rumbu/contract';
+import type { EndpointQuery } from '@rumbu/contract/react/queries';
+import { invalidateServerData } from '@/config/query-client';
+import type { FileStore } from '@/device/types';
+import { UnreadableFileError, type LocalDocument } from '@/offline/uploads';
+import { createStore } from '@/utils/store';
+import { sendDocument } from './documents';
+
+export interface UploadAttempt {
+  isRunning: boolean;
+  /** From 0 to 1. Undefined until the server has answered. */
+  fraction?: number;
+  error?: unknown;
+}
+
+/** The latest attempt for each child id. It is outside React, so an upload outlives its screen. */
+export const uploadAttemptsStore = createStore<Record<string, UploadAttempt>>({});
+
+function updateAttempt(childId: string, changes: UploadAttempt): void {
+  const attempts = uploadAttemptsStore.getValue();
+  uploadAttemptsStore.setValue({ ...attempts, [childId]: { ...attempts[childId], ...changes } });
+}
+
+function getStorageKey(childId: string): string {
+  return `rumbu.certificateUpload.v1.${childId}`;
+}
+
+async function loadUnsentCertificate(childId: string): Promise<LocalDocument | null> {
+  const json = await AsyncStorage.getItem(getStorageKey(childId));
+  return json ? (JSON.parse(json) as LocalDocument) : null;
+}
+
+export function createUnsentCertificateQuery(childId: string): EndpointQuery<LocalDocument | null> {
+  return { queryKey: [getStorageKey(childId)], queryFn: () => loadUnsentCertificate(childId) };
+}
+
+function isFileUnusable(error: unknown): boolean {
+  const isWrongType = error instanceof ApiError && error.code === 'unsupported_file_type';
+  return isWrongType || error instanceof UnreadableFileError;
+}
+
+async function sendCertificate(files: FileStore, childId: string): Promise<void> {
+  const certificate = await loadUnsentCertificate(childId);
+  if (!certificate) return;
+  const discardCertificate = async (): Promise<void> => {
+    await AsyncStorage.removeItem(getStorageKey(childId));
+    await files.deleteFile(certificate.fileName);
+  };
+  try {
+    await sendDocument(files, certificate, (fraction) =>
+      updateAttempt(childId, { isRunning: true, fraction }),
+    );
+  } catch (error) {
+    if (isFileUnusable(error)) await discardCertificate();
+    throw error;
+  }
+  await discardCertificate();
+}
+
+/** Never rejects: `uploadAttemptsStore` holds the outcome. */
+export async function resumeCertificateUpload(files: FileStore, childId: string): Promise<void> {
+  if (uploadAttemptsStore.getValue()[childId]?.isRunning) return;
+  updateAttempt(childId, { isRunning: true, error: undefined });
+  try {
+    await sendCertificate(files, childId);
+    await invalidateServerData();
+    updateAttempt(childId, { isRunning: false, fraction: undefined });
+  } catch (error) {
+    updateAttempt(childId, { isRunning: false, error });
+    void invalidateServerData();
+  }
+}
+
+/** Saves `certificate` in place of the child's unsent one, then uploads it in the background. */
+export async function startCertificateUpload(
+  files: FileStore,
+  childId: string,
+  certificate: LocalDocument,
+): Promise<void> {
+  const previous = await loadUnsentCertificate(childId);
+  await AsyncStorage.setItem(getStorageKey(childId), JSON.stringify({ ...certificate, childId }));
+  if (previous && previous.id !== certificate.id) await files.deleteFile(previous.fileName);
+  void resumeCertificateUpload(files, childId);
+}
