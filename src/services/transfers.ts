@@ -6,11 +6,18 @@ import {
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { callApi, createQuery } from './api';
 
-export const transferEligibilityQuery = createQuery(transfersApi.getEligibility);
+// The back office changes these at any time, so each is refetched whenever its screen is shown.
+export const transferEligibilityQuery = {
+  ...createQuery(transfersApi.getEligibility),
+  staleTime: 0,
+};
 
-export const transfersQuery = createPagedQuery([transfersApi.listTransfers.path], (cursor) =>
-  callApi(transfersApi.listTransfers, { query: { cursor } }),
-);
+export const transfersQuery = {
+  ...createPagedQuery([transfersApi.listTransfers.path], (cursor) =>
+    callApi(transfersApi.listTransfers, { query: { cursor } }),
+  ),
+  staleTime: 0,
+};
 
 export function requestTransfer(body: TransferRequest): Promise<TransferDetail> {
   return callApi(transfersApi.requestTransfer, { body });

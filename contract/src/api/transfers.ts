@@ -38,7 +38,7 @@ export const transferDetailSchema = transferSchema.extend({
 });
 export type TransferDetail = z.infer<typeof transferDetailSchema>;
 
-export const TRANSFER_STATUSES: Record<TransferState, { label: string; tone: Tone }> = {
+const TRANSFER_STATUSES: Record<TransferState, { label: string; tone: Tone }> = {
   requested: { label: 'Requested', tone: 'info' },
   underReview: { label: 'Under review', tone: 'info' },
   approved: { label: 'Approved', tone: 'primary' },
@@ -60,6 +60,7 @@ export const transferEligibilitySchema = z.object({
   currentPfa: z.object({ id: idSchema, name: z.string() }).nullable(),
   /** The expected date of a transfer that is requested today. */
   expectedDate: dateSchema,
+  transferIntervalDays: z.number(),
 });
 export type TransferEligibility = z.infer<typeof transferEligibilitySchema>;
 
@@ -93,7 +94,9 @@ export const transfersApi = {
     summary: 'List transfers with their timelines, newest first',
     access,
     query: pageQuerySchema,
-    response: createPageSchema(transferDetailSchema),
+    response: createPageSchema(transferDetailSchema).extend({
+      currentPfaName: z.string().nullable(),
+    }),
   }),
   cancelTransfer: defineEndpoint({
     method: 'POST',

@@ -12,6 +12,7 @@ export const requesterSchema = z.object({
   memberName: z.string(),
   memberNumber: z.string().nullable(),
 });
+export type Requester = z.infer<typeof requesterSchema>;
 
 export const requestQueueQuerySchema = pageQuerySchema.extend({
   search: searchInputSchema.optional(),
@@ -21,5 +22,6 @@ export const staffStateChangeSchema = stateChangeSchema.extend({
   /** Null when an employer asks. */
   actorName: z.string().nullable(),
 });
+export type StaffStateChange = z.infer<typeof staffStateChangeSchema>;
 
 export const decisionReasonSchema = z.object({ reason: reasonInputSchema });

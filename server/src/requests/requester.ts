@@ -1,8 +1,6 @@
-import { normalizeForSearch, type KycStatus } from '@rumbu/contract';
+import type { KycStatus } from '@rumbu/contract';
 import type { Restriction } from '@rumbu/contract/api/requests';
-import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
-import { toContainsPattern } from '../database/search';
 import type { TransactionScope } from '../dependencies';
 import { findOwnAccount, lockAccount } from '../ledger/accounts';
 import type { AccountValue } from '../ledger/tables';
@@ -54,12 +52,6 @@ export async function lockRequester(
   await lockUser(scope, memberId);
   const account = await findOwnAccount(scope.db, memberId);
   return account && lockAccount(scope, account.id);
-}
-
-/** A condition that the joined `users` row has `search` in its name or member number. */
-export function matchesRequester(search: string): RawBuilder<boolean> {
-  const pattern = toContainsPattern(normalizeForSearch(search));
-  return sql`(users.search_name like ${pattern} or lower(users.member_number) like ${pattern})`;
 }
 
 /** One message that names every restriction, for a refusal. */

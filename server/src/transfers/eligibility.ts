@@ -58,5 +58,6 @@ export async function getTransferEligibility(
     restrictions: restrictions.filter((restriction) => restriction !== null),
     currentPfa: account ? { id: account.pfaId, name: account.pfaName } : null,
     expectedDate: getExpectedTransferDate(getToday(dependencies)),
+    transferIntervalDays: dependencies.settings.policy.transferIntervalDays,
   };
 }

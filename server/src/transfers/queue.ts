@@ -13,7 +13,7 @@ import { findOwnAccount } from '../ledger/accounts';
 import { getClearedFunds } from '../ledger/clearing';
 import type { AccountValue } from '../ledger/tables';
 import { canReinstateRequest } from '../requests/employer-decisions';
-import { matchesRequester } from '../requests/requester';
+import { matchesUserSearch } from '../members/search';
 import { listStateChanges } from '../requests/timeline';
 import { hasOpenWithdrawal } from '../withdrawals/queries';
 import { getTransferRow, selectVisibleTransfers, type TransferRow } from './queries';
@@ -69,7 +69,7 @@ export async function listTransferQueue(
 ): Promise<Page<StaffTransfer>> {
   const states = queue === 'undecided' ? UNDECIDED_TRANSFER_STATES : [queue];
   let query = selectVisibleTransfers(db, actor).where('pfaTransfers.state', 'in', states);
-  if (search) query = query.where(matchesRequester(search));
+  if (search) query = query.where(matchesUserSearch(search));
   const order = queue === 'completed' || queue === 'rejected' ? 'desc' : 'asc';
   const page = await fetchPage(query, pageQuery, { table: 'pfaTransfers', order });
   return mapPage(page, (row) => toStaffTransfer(row, actor, clock.now()));

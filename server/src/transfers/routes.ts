@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Actor } from '../auth/actor';
 import { runInTransaction, type Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
+import { findOwnAccount } from '../ledger/accounts';
 import { decideTransfer, type TransferDecision } from './decisions';
 import { getTransferEligibility } from './eligibility';
 import { cancelTransfer, requestTransfer } from './member-actions';
@@ -19,9 +20,11 @@ export function registerTransferRoutes(app: FastifyInstance, dependencies: Depen
     runInTransaction(dependencies, (scope) => requestTransfer(scope, actor, body)),
   );
 
-  registerRoute(app, transfersApi.listTransfers, ({ actor, query }) =>
-    listTransfers(dependencies.db, actor, query),
-  );
+  registerRoute(app, transfersApi.listTransfers, async ({ actor, query }) => {
+    const page = await listTransfers(dependencies.db, actor, query);
+    const account = await findOwnAccount(dependencies.db, actor.userId);
+    return { ...page, currentPfaName: account?.pfaName ?? null };
+  });
 
   registerRoute(app, transfersApi.cancelTransfer, ({ actor, params }) =>
     runInTransaction(dependencies, (scope) => cancelTransfer(scope, actor, params.transferId)),

@@ -18,7 +18,7 @@ import {
   hasLaterRequest,
   isRequestVisibleTo,
 } from '../requests/employer-decisions';
-import { matchesRequester } from '../requests/requester';
+import { matchesUserSearch } from '../members/search';
 import { listStateChanges } from '../requests/timeline';
 import { selectWithdrawals, toWithdrawal, type WithdrawalRow } from './queries';
 
@@ -110,7 +110,7 @@ export async function listWithdrawalQueue(
   let query = selectQueuedWithdrawals(dependencies, actor).where(QUEUE_CONDITIONS[queue]);
   if (search) {
     query = query.where((expression) =>
-      expression('transactions.reference', '=', search.toUpperCase()).or(matchesRequester(search)),
+      expression('transactions.reference', '=', search.toUpperCase()).or(matchesUserSearch(search)),
     );
   }
   const order = queue === 'paid' || queue === 'rejected' ? 'desc' : 'asc';
