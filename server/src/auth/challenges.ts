@@ -10,11 +10,11 @@ import { addMinutes, differenceInSeconds } from 'date-fns';
 import { runInTransaction, type Dependencies, type TransactionScope } from '../dependencies';
 import { CredentialError, RateLimitError, RefusalError } from '../errors';
 import type { User } from '../users/create-user';
+import { lockUser } from '../users/lock-user';
 import { queueChallengeMail } from './challenge-mail';
 import { limitCodeRequests } from './limits';
 import { createToken, hashToken } from './secrets';
 import type { ChallengeTable, Realm } from './tables';
-import { lockUser } from './user-lookup';
 
 const CHALLENGE_LIFETIME_MINUTES = 60;
 const MAX_GUESSES = 5;

@@ -3,9 +3,9 @@ import type { Dependencies, TransactionScope } from '../dependencies';
 import { queueMail } from '../mail/queue';
 import type { Settings } from '../settings';
 import type { User } from '../users/create-user';
+import { lockUser } from '../users/lock-user';
 import { savePasswordHash } from './passwords';
 import { createToken, hashSecret } from './secrets';
-import { lockUser } from './user-lookup';
 
 const INVITATION_REASONS: Record<Role, string> = {
   member: 'You have been enrolled for a Rumbu pension.',

@@ -1,6 +1,6 @@
-import { getAge } from '@rumbu/contract';
+import { ADULT_AGE, getAge } from '@rumbu/contract';
 import type { Challenge, PersonalDetails, Registration } from '@rumbu/contract/api/auth';
-import { MINIMUM_MEMBER_AGE, UNDERAGE_MESSAGE } from '@rumbu/contract/rules/sign-in';
+import { UNDERAGE_MESSAGE } from '@rumbu/contract/rules/sign-in';
 import { getToday } from '../clock';
 import type { Dependencies, TransactionScope } from '../dependencies';
 import { RefusalError } from '../errors';
@@ -16,7 +16,7 @@ interface PendingRegistration extends PersonalDetails {
 }
 
 export function assertAdult(dependencies: Dependencies, dateOfBirth: string): void {
-  if (getAge(dateOfBirth, getToday(dependencies)) >= MINIMUM_MEMBER_AGE) return;
+  if (getAge(dateOfBirth, getToday(dependencies)) >= ADULT_AGE) return;
   throw new RefusalError('underage', UNDERAGE_MESSAGE, { field: 'dateOfBirth' });
 }
 

@@ -6,12 +6,13 @@ import {
 import { SESSION_DAYS } from '@rumbu/contract/rules/sign-in';
 import { addDays } from 'date-fns';
 import { runInTransaction, type Dependencies, type TransactionScope } from '../dependencies';
+import { lockUser } from '../users/lock-user';
 import { startSecurityHold } from '../users/security-hold';
 import { verifyDeviceSecret } from './device-secret';
 import { savePinHash, verifyPin } from './pin';
 import { hashSecret } from './secrets';
 import { getOpenSession, rotateTokens } from './tokens';
-import { getUser, lockUser } from './user-lookup';
+import { getUser } from './user-lookup';
 
 async function grantAccess(
   scope: TransactionScope,

@@ -1,6 +1,5 @@
 import { staffUserSchema, type StaffUser } from '@rumbu/contract/staff/auth';
 import type { Database } from '../database/connection';
-import type { TransactionScope } from '../dependencies';
 import type { User } from '../users/create-user';
 import type { Realm } from './tables';
 
@@ -17,15 +16,6 @@ export async function getStaffUser(db: Database, userId: string): Promise<StaffU
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
   return staffUserSchema.parse(user);
-}
-
-export function lockUser({ db }: TransactionScope, userId: string): Promise<User> {
-  return db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
 }
 
 export function findUserByEmail(

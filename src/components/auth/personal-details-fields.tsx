@@ -1,7 +1,6 @@
-import { addCalendarMonths, toLocalDate } from '@rumbu/contract';
+import { addCalendarMonths, ADULT_AGE, toLocalDate } from '@rumbu/contract';
 import type { PersonalDetails } from '@rumbu/contract/api/auth';
 import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
-import { MINIMUM_MEMBER_AGE } from '@rumbu/contract/rules/sign-in';
 import type { ReactNode } from 'react';
 import { CalendarField, EmailField, TextField } from '@/components/ui';
 
@@ -17,7 +16,7 @@ export function PersonalDetailsFields({
   hasAutofill = true,
   emailHelp,
 }: PersonalDetailsFieldsProps): ReactNode {
-  const latestDateOfBirth = addCalendarMonths(toLocalDate(new Date()), -12 * MINIMUM_MEMBER_AGE);
+  const latestDateOfBirth = addCalendarMonths(toLocalDate(new Date()), -12 * ADULT_AGE);
   return (
     <>
       <TextField
