@@ -46,21 +46,32 @@ export async function unlockSession(
   return runInTransaction(dependencies, (scope) => grantAccess(scope, refreshToken));
 }
 
+/** Returns null when the session has already passed its PIN step. */
+async function saveNewPin(
+  scope: TransactionScope,
+  userId: string,
+  refreshToken: string,
+  pinHash: string,
+): Promise<UnlockedSession | null> {
+  const user = await lockUser(scope, userId);
+  const session = await getOpenSession(scope, refreshToken);
+  if (!session.isPinPending) return null;
+  await savePinHash(scope, { userId, sessionId: session.id }, pinHash);
+  if (user.pinHash !== null) await startSecurityHold(scope, userId, 'Your PIN was replaced');
+  return grantAccess(scope, refreshToken);
+}
+
 /** Finishes a sign-in with a first PIN, or with the replacement of a forgotten one. */
 export async function unlockWithNewPin(
   dependencies: Dependencies,
   refreshToken: string,
   pin: string,
 ): Promise<UnlockedSession> {
-  const { id: sessionId, userId, isPinPending } = await getOpenSession(dependencies, refreshToken);
-  // A retry after a lost reply: the PIN is already set, so it has to match.
-  if (!isPinPending) return unlockSession(dependencies, refreshToken, { pin });
-
+  const { userId } = await getOpenSession(dependencies, refreshToken);
   const pinHash = await hashSecret(pin);
-  return runInTransaction(dependencies, async (scope) => {
-    const user = await lockUser(scope, userId);
-    await savePinHash(scope, { userId, sessionId }, pinHash);
-    if (user.pinHash !== null) await startSecurityHold(scope, userId, 'Your PIN was replaced');
-    return grantAccess(scope, refreshToken);
-  });
+  const unlocked = await runInTransaction(dependencies, (scope) =>
+    saveNewPin(scope, userId, refreshToken, pinHash),
+  );
+  // On a retry after a lost reply the PIN is already set, so it has to match.
+  return unlocked ?? unlockSession(dependencies, refreshToken, { pin });
 }
