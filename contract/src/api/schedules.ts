@@ -27,6 +27,8 @@ export const scheduleInputSchema = contributionInputSchema.extend({
   frequency: frequencySchema,
   startDate: dateInputSchema,
   cardId: idSchema,
+  /** The run that the member has just paid by hand, to save the card. It is not charged again. */
+  prepaidRunDate: dateInputSchema.optional(),
 });
 export type ScheduleInput = z.output<typeof scheduleInputSchema>;
 
@@ -72,16 +74,19 @@ export function findStartDateError(
 
 /**
  * The next run date of a schedule that is saved or resumed with `timing`: the first from `today` on
- * that has not been charged. An active schedule whose timing is unchanged keeps its date.
+ * that has not been paid. An active schedule whose timing is unchanged keeps an overdue run.
  */
 export function calculateNextRunDate(
-  { startDate, frequency }: ScheduleTiming,
+  timing: ScheduleTiming & Pick<ScheduleInput, 'prepaidRunDate'>,
   today: string,
   stored?: StoredTiming,
 ): string {
+  const { startDate, frequency, prepaidRunDate } = timing;
   const isUnchanged = stored?.startDate === startDate && stored.frequency === frequency;
-  if (isUnchanged && stored.state === 'active') return stored.nextRunDate;
-  const after = stored?.lastRunDate === today ? today : addCalendarDays(today, -1);
+  const earliestDate = isUnchanged && stored.state === 'active' ? stored.nextRunDate : today;
+  const lastRunDate = prepaidRunDate ?? stored?.lastRunDate;
+  const after =
+    lastRunDate && lastRunDate >= earliestDate ? lastRunDate : addCalendarDays(earliestDate, -1);
   return nextScheduledRun({ startDate, frequency, after });
 }
 

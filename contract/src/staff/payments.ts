@@ -42,6 +42,13 @@ export const staffPaymentsApi = {
     query: pageQuerySchema,
     response: createPageSchema(stuckPaymentSchema),
   }),
+  countStuckPayments: defineEndpoint({
+    method: 'GET',
+    path: '/staff/payments/stuck/count',
+    summary: 'Count the stuck card payments',
+    access,
+    response: z.object({ count: z.number() }),
+  }),
   checkPayment: defineEndpoint({
     method: 'POST',
     path: '/staff/payments/:paymentId/check',

@@ -4,12 +4,14 @@ import type { Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
 import { getPayment } from './records';
 import { refreshPayment } from './settlement';
-import { closeStuckPayment, listStuckPayments } from './stuck-payments';
+import { closeStuckPayment, countStuckPayments, listStuckPayments } from './stuck-payments';
 
 export function registerStaffPaymentRoutes(app: FastifyInstance, dependencies: Dependencies): void {
   registerRoute(app, staffPaymentsApi.listStuckPayments, ({ query }) =>
     listStuckPayments(dependencies, query),
   );
+
+  registerRoute(app, staffPaymentsApi.countStuckPayments, () => countStuckPayments(dependencies));
 
   registerRoute(app, staffPaymentsApi.checkPayment, async ({ params }) =>
     refreshPayment(dependencies, await getPayment(dependencies.db, params.paymentId)),

@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@rumbu/contract';
 import { STUCK_AFTER_MINUTES, type StuckPayment } from '@rumbu/contract/staff/payments';
 import { subMinutes } from 'date-fns';
+import { sql, type RawBuilder } from 'kysely';
 import { recordAuditEvent } from '../audit/record';
 import { fetchPage, mapPage } from '../database/pagination';
 import { runInTransaction, type Dependencies } from '../dependencies';
@@ -9,18 +10,30 @@ import { getPayment } from './records';
 import { syncPayment } from './settlement';
 import { recordFailure } from './transitions';
 
+function isStuckAt(now: Date): RawBuilder<boolean> {
+  return sql`payments.status = 'processing' and (
+    payments.hold_reason is not null or payments.created_at <= ${subMinutes(now, STUCK_AFTER_MINUTES)}
+  )`;
+}
+
+export function countStuckPayments({ db, clock }: Dependencies): Promise<{ count: number }> {
+  return db
+    .selectFrom('payments')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where(isStuckAt(clock.now()))
+    .executeTakeFirstOrThrow();
+}
+
 export async function listStuckPayments(
   { db, clock }: Dependencies,
   pageQuery: PageQuery,
 ): Promise<Page<StuckPayment>> {
-  const stuckBefore = subMinutes(clock.now(), STUCK_AFTER_MINUTES);
   const query = db
     .selectFrom('payments')
     .innerJoin('users', 'users.id', 'payments.userId')
     .selectAll('payments')
     .select(['users.id as memberId', 'users.fullName as memberName', 'users.memberNumber'])
-    .where('payments.status', '=', 'processing')
-    .where((eb) => eb('payments.createdAt', '<=', stuckBefore).or('holdReason', 'is not', null));
+    .where(isStuckAt(clock.now()));
   const page = await fetchPage(query, pageQuery, { table: 'payments', order: 'asc' });
   return mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }

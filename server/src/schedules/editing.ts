@@ -46,6 +46,16 @@ async function updateSchedule(
     .executeTakeFirstOrThrow(() => new NotFoundError('schedule'));
 }
 
+/** The open payment's id unless it failed. Storing the result cancels a retry that is waiting. */
+async function findUnfailedPaymentId(
+  db: Database,
+  { openPaymentId }: ScheduleRecord,
+): Promise<string | null> {
+  if (!openPaymentId) return null;
+  const { status } = await getPayment(db, openPaymentId);
+  return status === 'failed' ? null : openPaymentId;
+}
+
 /** Creates the schedule, or changes it when its id exists. A paused schedule stays paused. */
 export async function saveSchedule(
   scope: TransactionScope,
@@ -63,8 +73,15 @@ export async function saveSchedule(
   if (startDateError) {
     throw new RefusalError('invalid_start_date', startDateError, { field: 'startDate' });
   }
-  const values = { ...input, nextRunDate: calculateNextRunDate(input, today, stored) };
-  if (stored) return updateSchedule(db, key, { ...values, pauseReason: null });
+  const { prepaidRunDate, ...details } = input;
+  const nextRunDate = calculateNextRunDate(input, today, stored);
+  const values = { ...details, nextRunDate, lastRunDate: prepaidRunDate ?? stored?.lastRunDate };
+  if (stored) {
+    const openPaymentId = prepaidRunDate
+      ? await findUnfailedPaymentId(db, stored)
+      : stored.openPaymentId;
+    return updateSchedule(db, key, { ...values, openPaymentId, pauseReason: null });
+  }
 
   if ((await listSchedules(db, key.userId)).length >= MAX_SCHEDULES) {
     const message = `You can have up to ${MAX_SCHEDULES} schedules. Delete one to add another.`;
@@ -99,11 +116,10 @@ export async function resumeSchedule(scope: TransactionScope, key: ScheduleKey):
   const schedule = await lockSchedule(db, key.id);
   if (!schedule || schedule.state === 'active') return;
 
-  const openPayment = schedule.openPaymentId ? await getPayment(db, schedule.openPaymentId) : null;
   await updateSchedule(db, key, {
     state: 'active',
     pauseReason: null,
     nextRunDate: calculateNextRunDate(schedule, getToday(scope), schedule),
-    openPaymentId: openPayment?.status === 'processing' ? openPayment.id : null,
+    openPaymentId: await findUnfailedPaymentId(db, schedule),
   });
 }

@@ -13,7 +13,7 @@ export interface ScheduleTable {
   state: Generated<'active' | 'paused' | 'deleted'>;
   pauseReason: string | null;
   nextRunDate: string;
-  /** The business date of the latest charge. */
+  /** The business date of the latest charge, or of a run that was paid in advance. */
   lastRunDate: string | null;
   /** The latest charge, until it succeeds or is given up. */
   openPaymentId: string | null;

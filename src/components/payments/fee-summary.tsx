@@ -25,11 +25,16 @@ export function quoteTypedAmount(amountText: string): ContributionQuote | null {
   return amount === undefined ? null : quoteContribution(amount);
 }
 
+interface FeeSummaryProps {
+  amountText: string;
+  leadingDetails?: Detail[];
+}
+
 /** The amount, fee and total of a contribution, recalculated as `amountText` is typed. */
-export function FeeSummary({ amountText }: { amountText: string }): ReactNode {
+export function FeeSummary({ amountText, leadingDetails = [] }: FeeSummaryProps): ReactNode {
   return (
     <Card>
-      <DetailList details={toQuoteDetails(quoteTypedAmount(amountText))} />
+      <DetailList details={[...leadingDetails, ...toQuoteDetails(quoteTypedAmount(amountText))]} />
       <Text variant="caption" tone="muted">
         The fee is {FEE_PERCENT}% of the amount, and never more than {formatNaira(FEE_CAP)}.
       </Text>

@@ -1,0 +1,62 @@
+import {
+  Decimal,
+  formatCount,
+  formatNaira,
+  sumAmounts,
+  toAmount,
+  type ScheduleFrequency,
+} from '@rumbu/contract';
+import type { Schedule } from '@rumbu/contract/api/schedules';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Figure, IconDisc, MessageView, Text } from '@/components/ui';
+import { ScheduleCard } from './schedule-card';
+
+const RUNS_PER_YEAR: Record<ScheduleFrequency, number> = { weekly: 52, monthly: 12 };
+
+export function ScheduleList({
+  schedules,
+  today,
+}: {
+  schedules: Schedule[];
+  today: string;
+}): ReactNode {
+  if (schedules.length === 0) {
+    return (
+      <MessageView
+        icon="repeat"
+        title="No schedules yet"
+        message="Choose an amount and a day, and we will pay it in from your card every week or month."
+      />
+    );
+  }
+  const yearlyAmounts = schedules
+    .filter(({ state }) => state === 'active')
+    .map(({ amount, frequency }) => toAmount(Decimal.mul(amount, RUNS_PER_YEAR[frequency])));
+  return (
+    <>
+      <Card tone="primary" style={styles.summary}>
+        <IconDisc icon="trending-up" size={56} />
+        <View style={styles.figures}>
+          <Figure
+            label="Scheduled over a year"
+            value={formatNaira(sumAmounts(yearlyAmounts))}
+            size="title"
+            tone="primary"
+          />
+          <Text variant="caption" tone="muted">
+            {formatCount(yearlyAmounts.length, 'active schedule')}
+          </Text>
+        </View>
+      </Card>
+      {schedules.map((schedule) => (
+        <ScheduleCard key={schedule.id} schedule={schedule} today={today} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center' },
+  figures: { flex: 1 },
+});
