@@ -1,12 +1,13 @@
 import { instantSchema } from '@rumbu/contract';
 import * as z from 'zod';
+import type { Store } from '@/utils/store';
 import { openEncryptedCollection, type EncryptedStorage } from './encrypted-collection';
 
 const RECORD_ID = 'latest';
 
 /** The last reply of one endpoint, for use without a connection. */
 export interface CachedResponse<Data> {
-  findResponse: () => { data: Data; savedAt: string } | undefined;
+  store: Pick<Store<{ data: Data; savedAt: string } | undefined>, 'getValue' | 'subscribe'>;
   saveResponse: (data: Data) => Promise<void>;
 }
 
@@ -17,7 +18,10 @@ export async function openCachedResponse<Data>(
   const schema = z.object({ id: z.string(), data: dataSchema, savedAt: instantSchema });
   const collection = await openEncryptedCollection({ ...options, schema });
   return {
-    findResponse: () => collection.findRecord(RECORD_ID),
+    store: {
+      subscribe: collection.store.subscribe,
+      getValue: () => collection.findRecord(RECORD_ID),
+    },
     saveResponse: (data) =>
       collection.saveRecord({ id: RECORD_ID, data, savedAt: options.getNow().toISOString() }),
   };

@@ -1,7 +1,7 @@
 import type { FileStore } from '@/device/types';
 import { uploadDocument, type LocalDocument, type UploadDependencies } from '../uploads';
 
-interface KycPhotos {
+export interface KycPhotos {
   idPhoto: LocalDocument | null;
   selfie: LocalDocument | null;
 }

@@ -7,7 +7,7 @@ import * as z from 'zod';
 // Version 1 of the stored format. It holds no business rule, so a changed limit cannot make a
 // stored item unreadable.
 
-export const localDocumentSchema = z.object({
+const localDocumentSchema = z.object({
   id: z.string(),
   kind: documentKindSchema,
   fileName: z.string(),

@@ -1,6 +1,7 @@
 import { ApiError } from '@rumbu/contract';
 import { agentContributionsApi } from '@rumbu/contract/api/agent-contributions';
 import { agentMembersApi } from '@rumbu/contract/api/agent-members';
+import { systemApi } from '@rumbu/contract/api/system';
 import { createStore, type Store } from '@/utils/store';
 import { UnreadableFileError } from '../uploads';
 import { deletePhotos, uploadPhotos } from './photos';
@@ -128,8 +129,17 @@ export function createQueueSender(context: QueueContext): QueueSender {
     return queuedItems.sort(compareBySequence)[0];
   }
 
+  /** Keeps the first key unused while there is no signal, so its item can be deleted offline. */
+  async function checkConnection(): Promise<void> {
+    const item = findNextItem();
+    if (!item || item.isKeyUsed) return;
+    statusStore.setValue({ sendingItemId: item.id, error: null });
+    await context.callApi(systemApi.getHealth);
+  }
+
   async function sendQueuedItems(): Promise<void> {
     try {
+      await checkConnection();
       for (let item = findNextItem(); item; item = findNextItem()) {
         const { id } = item;
         statusStore.setValue({ sendingItemId: id, error: null });

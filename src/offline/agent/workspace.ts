@@ -1,22 +1,20 @@
 import { agentDashboardSchema, type AgentDashboard } from '@rumbu/contract/api/agent-dashboard';
-import { referenceDataSchema, type ReferenceData } from '@rumbu/contract/api/reference-data';
-import { policySchema, type Policy } from '@rumbu/contract/api/system';
-import { max as getLatestDate } from 'date-fns/max';
+import {
+  referenceDataApi,
+  referenceDataSchema,
+  type ReferenceData,
+} from '@rumbu/contract/api/reference-data';
+import { policySchema, systemApi, type Policy } from '@rumbu/contract/api/system';
 import { subHours } from 'date-fns/subHours';
 import { openCachedResponse, type CachedResponse } from './cached-response';
 import { openEncryptedCollection, type EncryptedStorage } from './encrypted-collection';
-import {
-  cachedMemberSchema,
-  createMemberCache,
-  type CachedMember,
-  type MemberCache,
-} from './member-cache';
+import { cachedMemberSchema, createMemberCache, type MemberCache } from './member-cache';
 import { createAgentQueue, type AgentQueue } from './queue';
 import type { QueueDependencies } from './queue-context';
 import { queueItemSchema, type QueueItem } from './queue-items';
 import { getCachePrefix, getQueuePrefix } from './storage-keys';
 
-const MEMBER_MAX_AGE_HOURS = 1;
+const CACHE_MAX_AGE_HOURS = 1;
 
 export interface WorkspaceOptions extends EncryptedStorage, QueueDependencies {
   agentId: string;
@@ -29,7 +27,7 @@ export interface AgentWorkspace {
   dashboard: CachedResponse<AgentDashboard>;
   policy: CachedResponse<Policy>;
   referenceData: CachedResponse<ReferenceData>;
-  /** Prunes old sent items, then updates held payments and out-of-date members. */
+  /** Prunes old sent items, then updates out-of-date cached data and held payments. */
   refreshStaleData: () => Promise<void>;
 }
 
@@ -44,7 +42,7 @@ function getLastSentTimes(items: readonly QueueItem[]): Map<string, string> {
 }
 
 export async function openAgentWorkspace(options: WorkspaceOptions): Promise<AgentWorkspace> {
-  const { agentId, getNow } = options;
+  const { agentId, callApi, getNow } = options;
   const openedAt = getNow();
   const getCacheOptions = (name: string): WorkspaceOptions & { keyPrefix: string } => ({
     ...options,
@@ -61,13 +59,24 @@ export async function openAgentWorkspace(options: WorkspaceOptions): Promise<Age
   const queue = createAgentQueue(options, items);
   const members = createMemberCache(options, cachedMembers);
 
+  function isStale(savedAt: string | undefined): boolean {
+    if (savedAt === undefined) return true;
+    const savedTime = new Date(savedAt);
+    return savedTime < openedAt || savedTime < subHours(getNow(), CACHE_MAX_AGE_HOURS);
+  }
+
   async function refreshStaleData(): Promise<void> {
     await queue.pruneSentItems();
-    const oldestFreshTime = getLatestDate([openedAt, subHours(getNow(), MEMBER_MAX_AGE_HOURS)]);
+    if (isStale(policy.store.getValue()?.savedAt)) {
+      await policy.saveResponse(await callApi(systemApi.getPolicy));
+    }
+    if (isStale(referenceData.store.getValue()?.savedAt)) {
+      await referenceData.saveResponse(await callApi(referenceDataApi.getReferenceData));
+    }
     const lastSentTimes = getLastSentTimes(items.store.getValue());
-    const isStale = ({ id, refreshedAt }: CachedMember): boolean =>
-      new Date(refreshedAt) < oldestFreshTime || refreshedAt <= (lastSentTimes.get(id) ?? '');
-    await members.refreshMembers(isStale);
+    await members.refreshMembers(
+      ({ id, refreshedAt }) => isStale(refreshedAt) || refreshedAt <= (lastSentTimes.get(id) ?? ''),
+    );
     for (const item of items.store.getValue()) {
       const isHeld = item.kind === 'contribution' && item.outcome?.status === 'held';
       if (isHeld) await queue.refreshOutcome(item.id);

@@ -1,0 +1,113 @@
+import { formatNaira, toLocalDate } from '@rumbu/contract';
+import {
+  COMMISSION_KIND_LABELS,
+  COMMISSION_STATUS_LABELS,
+  formatMonth,
+  shiftMonth,
+  toMonth,
+  type Commission,
+} from '@rumbu/contract/api/commissions';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PagedList } from '@/components/common/paged-list';
+import { ResultCard } from '@/components/common/result-card';
+import {
+  ErrorBanner,
+  IconButton,
+  Inline,
+  MessageView,
+  Row,
+  StatusLabel,
+  Text,
+} from '@/components/ui';
+import { GUTTER, TOUCH_TARGET } from '@/constants/tokens';
+import { useAmountMask } from '@/hooks/use-amount-mask';
+import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
+import { createCommissionListQuery, createCommissionTotalsQuery } from '@/services/commissions';
+import { formatDayTitle } from '@/utils/day-title';
+
+const TOTALLED_STATUSES = ['payable', 'pending'] as const;
+
+function CommissionRow({ commission }: { commission: Commission }): ReactNode {
+  const { kind, memberName, transactionReference, amount } = commission;
+  const maskAmounts = useAmountMask();
+  const status = COMMISSION_STATUS_LABELS[commission.status];
+  return (
+    <Row
+      icon={kind === 'enrolment' ? 'user-plus' : 'arrow-down-left'}
+      tone={status.tone}
+      title={memberName}
+      subtitle={`${COMMISSION_KIND_LABELS[kind]} · ${transactionReference}`}
+      value={maskAmounts(formatNaira(amount))}
+    >
+      <StatusLabel {...status} />
+    </Row>
+  );
+}
+
+function MonthLines({ month }: { month: string }): ReactNode {
+  const maskAmounts = useAmountMask();
+  const lines = usePagedScreenQuery(createCommissionListQuery(month));
+  const { data: totals, error, refetch } = useScreenQuery(createCommissionTotalsQuery(month));
+  const header = totals ? (
+    <ResultCard
+      headline={{ label: 'Earned', value: maskAmounts(formatNaira(totals.earned)) }}
+      details={TOTALLED_STATUSES.map((status) => ({
+        label: COMMISSION_STATUS_LABELS[status].label,
+        value: maskAmounts(formatNaira(totals[status])),
+      }))}
+    />
+  ) : (
+    !lines.error && <ErrorBanner error={error} onRetry={refetch} />
+  );
+  return (
+    <PagedList
+      query={lines}
+      header={header}
+      getGroupTitle={(commission) => formatDayTitle(commission.createdAt)}
+      renderRow={(commission) => <CommissionRow commission={commission} />}
+      empty={
+        <MessageView
+          icon="award"
+          title="No commissions in this month"
+          message="You earn on each contribution you record, and when a member you enrolled starts saving."
+        />
+      }
+    />
+  );
+}
+
+export function CommissionStatement(): ReactNode {
+  const currentMonth = toMonth(toLocalDate(new Date()));
+  const [month, setMonth] = useState(currentMonth);
+  return (
+    <>
+      <Inline style={styles.stepper}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          onPress={() => setMonth(shiftMonth(month, -1))}
+        />
+        <Text role="heading" variant="section" align="center" style={styles.month}>
+          {formatMonth(month)}
+        </Text>
+        <View style={styles.next}>
+          {month < currentMonth && (
+            <IconButton
+              icon="chevron-right"
+              label="Next month"
+              onPress={() => setMonth(shiftMonth(month, 1))}
+            />
+          )}
+        </View>
+      </Inline>
+      <MonthLines key={month} month={month} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { paddingHorizontal: GUTTER },
+  month: { flex: 1 },
+  next: { width: TOUCH_TARGET },
+});

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { Banner, Button, Card, MessageView } from '@/components/ui';
+import { useQueueItem } from '@/hooks/use-agent-data';
+import type { RegistrationItem } from '@/offline/agent/queue-items';
+import { openMember, openRecordContribution } from '../navigation';
+import { ContributionReceipt } from '../record/contribution-receipt';
+import { ItemActions } from './item-actions';
+import { explainContribution, getItemName, getItemStatus } from './item-status';
+
+const REGISTRATION_EXPLANATIONS = {
+  draft: { title: 'Registration not finished', message: 'Continue the draft to send it.' },
+  queued: {
+    title: 'Registration queued',
+    message: 'It is saved on this phone, and is sent by itself when there is signal.',
+  },
+  failed: { title: 'Not registered', message: 'The details are still on this phone.' },
+  sent: {
+    title: 'Registered',
+    message: 'We have emailed the member the steps to activate their own sign-in.',
+  },
+};
+
+function RegistrationLinks({ item }: { item: RegistrationItem }): ReactNode {
+  if (item.state !== 'queued' && item.state !== 'sent') return null;
+  return (
+    <>
+      <Button
+        label="Record contribution"
+        icon="plus"
+        variant="outline"
+        onPress={() => openRecordContribution(item.id)}
+      />
+      {item.state === 'sent' && (
+        <Button label="View member" variant="grey" onPress={() => openMember(item.id)} />
+      )}
+    </>
+  );
+}
+
+/** A contribution's receipt or a registration's progress. It follows the item as it is sent. */
+export function ItemDetail({ itemId }: { itemId: string }): ReactNode {
+  const item = useQueueItem(itemId);
+  if (!item) {
+    return <MessageView icon="trash-2" tone="neutral" title="This is no longer in the queue" />;
+  }
+  const { icon, tone } = getItemStatus(item);
+  const isContribution = item.kind === 'contribution';
+  const explanation = isContribution
+    ? explainContribution(item)
+    : REGISTRATION_EXPLANATIONS[item.state];
+  const message = (item.state === 'failed' && item.lastError) || explanation.message;
+  return (
+    <>
+      <Banner icon={icon} tone={tone} title={explanation.title} message={message} />
+      {isContribution ? (
+        <ContributionReceipt item={item} />
+      ) : (
+        <>
+          <Card>
+            <MessageView icon="user-plus" tone={tone} title={getItemName(item)} />
+          </Card>
+          <RegistrationLinks item={item} />
+        </>
+      )}
+      {item.state !== 'sent' && <ItemActions item={item} />}
+    </>
+  );
+}

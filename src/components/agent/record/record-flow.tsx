@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { QueryFallback, type QueryState } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
+import { useAgentWorkspace } from '@/contexts/agent-workspace';
+import { useCachedResponse, useMember, useQueueItem } from '@/hooks/use-agent-data';
+import { createPaymentReference } from '@/services/agent-workspace';
+import { ContributionBlockedBanner } from '../members/member-banners';
+import { MemberList } from '../members/member-list';
+import { ItemResultScreen } from '../queue/item-result-screen';
+import { getItemName } from '../queue/item-status';
+import { ContributionForm, RECORD_HEADER } from './contribution-form';
+
+function FallbackScreen({ query }: { query: QueryState<unknown> }): ReactNode {
+  return (
+    <Screen {...RECORD_HEADER}>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}
+
+function FormStep({ memberId, reference }: { memberId: string; reference: string }): ReactNode {
+  const policy = useCachedResponse(useAgentWorkspace().policy);
+  const memberQuery = useMember(memberId);
+  // A member registered on this phone can pay before the server knows them.
+  const registration = useQueueItem(memberId);
+  const newMember = registration && {
+    id: memberId,
+    fullName: getItemName(registration),
+    memberNumber: null,
+    recentTransactions: [],
+  };
+  const member = memberQuery.data ?? newMember;
+  if (!member) return <FallbackScreen query={memberQuery} />;
+  if (!policy.data) return <FallbackScreen query={policy} />;
+  if (memberQuery.data?.canContribute === false) {
+    return (
+      <Screen {...RECORD_HEADER} overline={member.fullName}>
+        <ContributionBlockedBanner member={memberQuery.data} />
+      </Screen>
+    );
+  }
+  return <ContributionForm member={member} reference={reference} policy={policy.data} />;
+}
+
+/** Chooses the member unless one is given, takes the amount, then shows the receipt. */
+export function RecordFlow({ initialMemberId }: { initialMemberId?: string }): ReactNode {
+  const [memberId, setMemberId] = useState(initialMemberId);
+  const [reference] = useState(createPaymentReference);
+  const isRecorded = useQueueItem(reference) !== undefined;
+  if (isRecorded) return <ItemResultScreen title="Receipt" itemId={reference} />;
+  if (memberId) return <FormStep memberId={memberId} reference={reference} />;
+  return (
+    <Screen {...RECORD_HEADER} overline="Choose a member" isScrollable={false}>
+      <MemberList onSelect={setMemberId} />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { SchemaForm } from '@rumbu/contract/react/use-schema-form';
+import type { ReactNode } from 'react';
+import { Button, ErrorBanner } from '@/components/ui';
+import { DiscardGuard } from './discard-guard';
+import { Screen, type ScreenProps } from './screen';
+
+interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
+  form: Pick<SchemaForm<unknown>, 'isDirty' | 'isSubmitting' | 'submitError' | 'submitForm'>;
+  submitLabel: string;
+}
+
+/** A screen with one form: its pinned button, its error and the question before discarding it. */
+export function FormScreen({
+  form,
+  submitLabel,
+  children,
+  ...screenProps
+}: FormScreenProps): ReactNode {
+  const footer = (
+    <>
+      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
+      <Button
+        label={submitLabel}
+        size="large"
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+  return (
+    <Screen {...screenProps} footer={footer}>
+      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+      {children}
+    </Screen>
+  );
+}
