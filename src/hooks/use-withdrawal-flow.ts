@@ -21,6 +21,7 @@ export interface WithdrawalFlow {
   error: unknown;
   isSending: boolean;
   isCancelling: boolean;
+  isCancelled: boolean;
   reviewAmount: (amount: string) => void;
   sendWithdrawal: (request: { amount: string; pin: string }) => Promise<unknown>;
   /** Resends the saved key, with the PIN if this screen still holds it. */
@@ -80,8 +81,10 @@ export function useWithdrawalFlow(): WithdrawalFlow {
       cancellation.submittedAt > submission.submittedAt ? cancellation.error : submission.error,
     isSending: submission.isPending,
     isCancelling: cancellation.isPending,
+    isCancelled: cancellation.isSuccess,
     reviewAmount(amount) {
       submission.reset();
+      cancellation.reset();
       setStep({ name: 'pin', amount });
     },
     sendWithdrawal: submission.mutateAsync,

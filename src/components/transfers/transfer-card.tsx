@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { SPACE } from '@/constants/tokens';
+import { useCacheInvalidation } from '@/hooks/use-cache-invalidation';
 import { cancelTransfer } from '@/services/transfers';
 
 const PAST_STEP_TITLES: Record<TransferState, string> = {
@@ -49,6 +50,7 @@ function listSteps({ timeline, state, isCancelled, expectedDate }: TransferDetai
 
 export function TransferCard({ transfer }: { transfer: TransferDetail }): ReactNode {
   const [isCancelDialogOpen, setIsCancelDialogOpen] = useState(false);
+  useCacheInvalidation(transfer.timeline.at(-1)?.createdAt);
   return (
     <View style={styles.card}>
       <View style={styles.heading}>

@@ -14,6 +14,7 @@ import { Screen } from '@/components/common/screen';
 import { RestrictionList } from '@/components/requests/restriction-list';
 import {
   AmountField,
+  Banner,
   Button,
   Card,
   ErrorBanner,
@@ -119,6 +120,9 @@ export function AmountStep({
         </>
       }
     >
+      {flow.isCancelled && (
+        <Banner message="That withdrawal was not sent. No money has left your pension." />
+      )}
       <QueryView query={query}>
         {(eligibility) => (
           <>

@@ -20,6 +20,7 @@ import {
   Timeline,
   type TimelineStep,
 } from '@/components/ui';
+import { useCacheInvalidation } from '@/hooks/use-cache-invalidation';
 
 const STATE_DESCRIPTIONS: Record<WithdrawalState, string> = {
   submitted: 'We have your request. We will tell you here and by email when it is approved.',
@@ -58,6 +59,7 @@ function listSteps({ timeline, state, isRefusedByBank }: WithdrawalDetail): Time
 
 export function WithdrawalDetails({ withdrawal }: { withdrawal: WithdrawalDetail }): ReactNode {
   const { state, payoutAccount, transactionId } = withdrawal;
+  useCacheInvalidation(withdrawal.timeline.at(-1)?.createdAt);
   return (
     <>
       <Card>
