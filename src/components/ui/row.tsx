@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE[2],
   },
-  title: { flexShrink: 1 },
+  // A long title wraps before `value` does, so that the amounts of a list stay in one column.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '48%' },
 });
