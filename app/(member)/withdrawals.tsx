@@ -1,33 +1,67 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ListDetail } from '@/components/common/list-detail';
 import { PagedList } from '@/components/common/paged-list';
+import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { Button, MessageView } from '@/components/ui';
-import { WithdrawalRow } from '@/components/withdrawals/withdrawal-row';
-import { usePagedScreenQuery } from '@/hooks/use-screen-query';
-import { withdrawalsQuery } from '@/services/withdrawals';
+import { WithdrawalDetails } from '@/components/withdrawals/withdrawal-details';
+import { openWithdrawal, WithdrawalRow } from '@/components/withdrawals/withdrawal-row';
+import { useIsTablet } from '@/hooks/use-is-tablet';
+import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
+import { createWithdrawalQuery, withdrawalsQuery } from '@/services/withdrawals';
+
+function WithdrawalPane({ withdrawalId }: { withdrawalId: string }): ReactNode {
+  const query = useScreenQuery(createWithdrawalQuery(withdrawalId));
+  return (
+    <QueryView query={query}>
+      {(withdrawal) => <WithdrawalDetails withdrawal={withdrawal} />}
+    </QueryView>
+  );
+}
 
 export default function WithdrawalsScreen(): ReactNode {
   const query = usePagedScreenQuery(withdrawalsQuery);
+  const isTablet = useIsTablet();
+  const withdrawButton = (
+    <Button label="New withdrawal" size="large" onPress={() => router.dismissTo('/withdraw')} />
+  );
   return (
     <Screen
       title="Withdrawals"
       overline="Money you have taken out"
+      size="wide"
       isScrollable={false}
-      footer={
-        <Button label="New withdrawal" size="large" onPress={() => router.dismissTo('/withdraw')} />
-      }
+      headerAction={isTablet && withdrawButton}
+      footer={!isTablet && withdrawButton}
     >
-      <PagedList
-        query={query}
-        renderRow={(withdrawal) => <WithdrawalRow withdrawal={withdrawal} />}
-        empty={
-          <MessageView
-            icon="arrow-up-right"
-            title="No withdrawals yet"
-            message="When you withdraw, you can follow the money here until it reaches your bank."
+      <ListDetail
+        openDetail={openWithdrawal}
+        prompt={{
+          icon: 'clock',
+          title: 'Progress',
+          message: 'Choose a withdrawal to see where it is.',
+        }}
+        renderDetail={(withdrawalId) => <WithdrawalPane withdrawalId={withdrawalId} />}
+        renderList={({ selectedId, onSelect }) => (
+          <PagedList
+            query={query}
+            renderRow={(withdrawal) => (
+              <WithdrawalRow
+                withdrawal={withdrawal}
+                isSelected={withdrawal.id === selectedId}
+                onSelect={onSelect}
+              />
+            )}
+            empty={
+              <MessageView
+                icon="arrow-up-right"
+                title="No withdrawals yet"
+                message="When you withdraw, you can follow the money here until it reaches your bank."
+              />
+            }
           />
-        }
+        )}
       />
     </Screen>
   );

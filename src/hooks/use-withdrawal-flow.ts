@@ -1,6 +1,7 @@
 import { ApiError, UserFacingError } from '@rumbu/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { showNotice } from '@/components/ui';
 import { invalidateServerData, queryClient } from '@/config/query-client';
 import {
   createWithdrawalQuery,
@@ -57,8 +58,10 @@ export function useWithdrawalFlow(): WithdrawalFlow {
 
   const cancellation = useMutation({
     async mutationFn(amount: string) {
-      const result = await journal.cancelRequest();
       submission.reset();
+      const result = await journal.cancelRequest();
+      if (result.outcome === 'completed')
+        showNotice('This withdrawal had already reached us.', 'info');
       setStep(
         result.outcome === 'completed'
           ? { name: 'submitted', withdrawalId: result.recordId }
@@ -66,6 +69,7 @@ export function useWithdrawalFlow(): WithdrawalFlow {
       );
     },
     onSuccess: () => void invalidateServerData(),
+    onError: (_error, amount) => setStep({ name: 'unresolved', amount }),
   });
 
   function getInitialStep(): WithdrawalStep {

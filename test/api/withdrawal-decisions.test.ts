@@ -153,6 +153,12 @@ test("an employer's queue holds only linked members", async ({ stack }) => {
   ]);
 });
 
+test("an employer's waiting count covers only linked members", async ({ stack }) => {
+  await createScenario(stack);
+  const { callAsEmployer } = await createScenario(stack);
+  expect(await callAsEmployer(api.countWaiting)).toEqual({ count: 1 });
+});
+
 test('an employer cannot decide for an unlinked member', async ({ stack }) => {
   const { params } = await createScenario(stack);
   const callAsOther = stack.createClient(await createEmployerUser(stack.dependencies));

@@ -100,6 +100,24 @@ test('a wrong PIN can be corrected', async ({ page, stack }) => {
   await expectOneWithdrawal(page, stack);
 });
 
+test('going back after a wrong PIN allows another amount', async ({ page, stack }) => {
+  await signIn(page, stack, await createEligibleMember(stack, '50000'));
+  await withdrawFromHome(page, '20000', WRONG_PIN);
+  await expect(page.getByRole('alert')).toContainText('Wrong PIN');
+  await pressButton(page, 'Back');
+  await reviewWithdrawal(page, '5000');
+  await confirmWithdrawal(page);
+  await expectOneWithdrawal(page, stack, '5000.00');
+});
+
+test('the fifth wrong PIN leads to Sign in and withdraws nothing', async ({ page, stack }) => {
+  await signIn(page, stack, await createEligibleMember(stack, '50000'));
+  await stack.db.updateTable('sessions').set({ pinFailureCount: 4 }).execute();
+  await withdrawFromHome(page, '20000', WRONG_PIN);
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect(await listWithdrawalAmounts(stack)).toEqual([]);
+});
+
 test('an amount above the limit is refused beside the field', async ({ page, stack }) => {
   await signIn(page, stack, await createEligibleMember(stack, '50000'));
   await pressButton(page, 'Withdraw');

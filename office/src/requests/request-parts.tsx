@@ -34,8 +34,15 @@ export function TimelineCard<Change extends StaffStateChange>({
         getRowKey={(change) => timeline.indexOf(change)}
         empty={{ title: 'No changes yet' }}
         columns={[
-          { header: 'When', renderCell: (change) => formatDateTime(change.createdAt) },
-          { header: 'Status', renderCell: (change) => <StatusLabel {...getStatus(change)} /> },
+          {
+            header: 'Status',
+            renderCell: (change) => (
+              <TwoLine
+                title={<StatusLabel {...getStatus(change)} />}
+                caption={formatDateTime(change.createdAt)}
+              />
+            ),
+          },
           {
             header: 'By',
             renderCell: (change) => (

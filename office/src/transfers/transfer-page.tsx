@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { createQuery } from '../api';
-import { Banner, Card, DetailList, Page, QueryView, StatusLabel } from '../kit';
+import { Banner, Card, Columns, DetailList, Page, QueryView, StatusLabel } from '../kit';
 import { RequesterLink, TimelineCard } from '../requests/request-parts';
 import { TransferActions } from './transfer-actions';
 
@@ -28,31 +28,33 @@ export function TransferPage(): ReactNode {
                 message={completion.blockers.join(' ')}
               />
             )}
-            <Card title="Request">
-              <DetailList
-                items={[
-                  { label: 'Member', value: <RequesterLink request={transfer} /> },
-                  { label: 'Status', value: <StatusLabel {...getTransferStatus(transfer)} /> },
-                  { label: 'From', value: transfer.fromPfaName },
-                  { label: 'To', value: transfer.toPfaName },
-                  { label: "Member's reason", value: transfer.reason },
-                  { label: 'Expected by', value: formatDate(transfer.expectedDate) },
-                  {
-                    label: 'Value to move',
-                    value: completion && formatNaira(completion.totalValue),
-                  },
-                ]}
+            <Columns>
+              <Card title="Request">
+                <DetailList
+                  items={[
+                    { label: 'Member', value: <RequesterLink request={transfer} /> },
+                    { label: 'Status', value: <StatusLabel {...getTransferStatus(transfer)} /> },
+                    { label: 'From', value: transfer.fromPfaName },
+                    { label: 'To', value: transfer.toPfaName },
+                    { label: "Member's reason", value: transfer.reason },
+                    { label: 'Expected by', value: formatDate(transfer.expectedDate) },
+                    {
+                      label: 'Value to move',
+                      value: completion && formatNaira(completion.totalValue),
+                    },
+                  ]}
+                />
+              </Card>
+              <TimelineCard
+                timeline={timeline}
+                getStatus={({ state }) =>
+                  getTransferStatus({
+                    state,
+                    isCancelled: transfer.isCancelled && state === 'rejected',
+                  })
+                }
               />
-            </Card>
-            <TimelineCard
-              timeline={timeline}
-              getStatus={({ state }) =>
-                getTransferStatus({
-                  state,
-                  isCancelled: transfer.isCancelled && state === 'rejected',
-                })
-              }
-            />
+            </Columns>
           </>
         )}
       </QueryView>

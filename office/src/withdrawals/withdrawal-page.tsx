@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { createQuery } from '../api';
-import { Banner, Card, DetailList, Page, QueryView } from '../kit';
+import { Banner, Card, Columns, DetailList, Page, QueryView } from '../kit';
 import { RequesterLink, TimelineCard } from '../requests/request-parts';
 import { PAYMENT_HOLD_NOTICES } from './notices';
 import { WithdrawalActions } from './withdrawal-actions';
@@ -28,23 +28,25 @@ export function WithdrawalPage(): ReactNode {
             {withdrawal.paymentHold && (
               <Banner tone="warning" {...PAYMENT_HOLD_NOTICES[withdrawal.paymentHold]} />
             )}
-            <Card title="Request">
-              <DetailList
-                items={[
-                  { label: 'Member', value: <RequesterLink request={withdrawal} /> },
-                  { label: 'Amount', value: formatNaira(withdrawal.amount) },
-                  { label: 'Status', value: <WithdrawalStatus withdrawal={withdrawal} /> },
-                  { label: 'Bank account', value: formatPayoutAccount(withdrawal.payoutAccount) },
-                  { label: 'Account name', value: withdrawal.payoutAccount.accountName },
-                  { label: 'Payment file', value: withdrawal.paymentFileReference },
-                  { label: "Bank's reference", value: withdrawal.bankReference },
-                ]}
+            <Columns>
+              <Card title="Request">
+                <DetailList
+                  items={[
+                    { label: 'Member', value: <RequesterLink request={withdrawal} /> },
+                    { label: 'Amount', value: formatNaira(withdrawal.amount) },
+                    { label: 'Status', value: <WithdrawalStatus withdrawal={withdrawal} /> },
+                    { label: 'Bank account', value: formatPayoutAccount(withdrawal.payoutAccount) },
+                    { label: 'Account name', value: withdrawal.payoutAccount.accountName },
+                    { label: 'Payment file', value: withdrawal.paymentFileReference },
+                    { label: "Bank's reference", value: withdrawal.bankReference },
+                  ]}
+                />
+              </Card>
+              <TimelineCard
+                timeline={withdrawal.timeline}
+                getStatus={({ state }) => WITHDRAWAL_STATUSES[state]}
               />
-            </Card>
-            <TimelineCard
-              timeline={withdrawal.timeline}
-              getStatus={({ state }) => WITHDRAWAL_STATUSES[state]}
-            />
+            </Columns>
           </>
         )}
       </QueryView>

@@ -88,7 +88,6 @@ export async function getPayoutSummary(
   const secondAdministrator = await dependencies.db
     .selectFrom('users')
     .select('id')
-    .where('realm', '=', 'office')
     .where('role', '=', 'administrator')
     .where('status', '=', 'active')
     .where('passwordHash', 'is not', null)

@@ -6,6 +6,7 @@ import {
   type WithdrawalEligibility,
 } from '@rumbu/contract/api/withdrawals';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { Screen } from '@/components/common/screen';
@@ -35,12 +36,17 @@ export function PinStep({ flow, amount }: { flow: WithdrawalFlow; amount: string
   const apiError = flow.error instanceof ApiError ? flow.error : null;
   const pinError = apiError?.fields.pin;
 
+  function returnToAmount(): void {
+    if (!flow.isSending) flow.cancelWithdrawal(amount);
+  }
+  // The system's back button and gesture go back one step, like the header's.
+  usePreventRemove(true, returnToAmount);
+
   return (
     <Screen
       title="Check and confirm"
       overline="Withdraw"
-      navigation={flow.isSending ? 'none' : 'back'}
-      onNavigate={() => flow.cancelWithdrawal(amount)}
+      onNavigate={returnToAmount}
       footer={
         <>
           {!pinError && <ErrorBanner error={flow.error} />}

@@ -9,7 +9,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Row, StatusLabel, type IconName } from '@/components/ui';
 
-export const WITHDRAWAL_ICONS: Record<WithdrawalState, IconName> = {
+const WITHDRAWAL_ICONS: Record<WithdrawalState, IconName> = {
   submitted: 'send',
   processing: 'clock',
   paid: 'check',
@@ -19,11 +19,19 @@ export const WITHDRAWAL_ICONS: Record<WithdrawalState, IconName> = {
 interface WithdrawalRowProps {
   withdrawal: Withdrawal;
   formatAmount?: (amount: string) => string;
+  isSelected?: boolean;
+  onSelect?: (withdrawalId: string) => void;
+}
+
+export function openWithdrawal(withdrawalId: string): void {
+  router.push({ pathname: '/withdrawal', params: { withdrawalId } });
 }
 
 export function WithdrawalRow({
   withdrawal,
   formatAmount = formatNaira,
+  isSelected,
+  onSelect = openWithdrawal,
 }: WithdrawalRowProps): ReactNode {
   const status = WITHDRAWAL_STATUSES[withdrawal.state];
   return (
@@ -33,9 +41,8 @@ export function WithdrawalRow({
       title={formatAmount(withdrawal.amount)}
       subtitle={`${formatDate(withdrawal.createdAt)}\n${formatPayoutAccount(withdrawal.payoutAccount)}`}
       trailing={<StatusLabel {...status} />}
-      onPress={() =>
-        router.push({ pathname: '/withdrawal', params: { withdrawalId: withdrawal.id } })
-      }
+      isHighlighted={isSelected}
+      onPress={() => onSelect(withdrawal.id)}
     />
   );
 }
