@@ -14,7 +14,26 @@ function findChromium() {
   return executablePath;
 }
 
+const DISABLED_FEATURES = [
+  // The address bar's pop-ups cost a second of CPU time for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These contact outside hosts. Playwright disables them too, but this flag replaces its list.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  args: ['--disable-gpu', '--disable-quic', '--disable-sync', '--use-fake-device-for-media-stream'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--disable-sync',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+    '--use-fake-device-for-media-stream',
+  ],
 };
