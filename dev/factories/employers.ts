@@ -19,13 +19,33 @@ export async function createEmployerUser(
   return { ...user, employerId };
 }
 
+/** Puts the member on the employer's staff list, with an accepted link. */
 export async function linkMemberToEmployer(
   { db, clock }: Dependencies,
   memberId: string,
   employerId: string,
 ): Promise<void> {
+  const linkId = createId();
+  const createdAt = clock.now();
+  const details = await db
+    .selectFrom('users')
+    .select(['email', 'fullName', 'searchName'])
+    .where('id', '=', memberId)
+    .executeTakeFirstOrThrow();
   await db
     .insertInto('employerLinks')
-    .values({ id: createId(), employerId, memberId, createdAt: clock.now() })
+    .values({ id: linkId, employerId, memberId, createdAt })
+    .execute();
+  await db
+    .insertInto('employees')
+    .values({
+      ...details,
+      id: createId(),
+      employerId,
+      linkId,
+      isInvitationPending: false,
+      invitedAt: createdAt,
+      createdAt,
+    })
     .execute();
 }

@@ -9,7 +9,7 @@ import type { TransactionScope } from '../dependencies';
 import { ConflictError, RefusalError } from '../errors';
 import { queueMail } from '../mail/queue';
 import { notifyUser } from '../notifications/notify';
-import type { User } from '../users/create-user';
+import { rethrowEmailConflict, type User } from '../users/create-user';
 import { lockUser } from '../users/lock-user';
 import { startSecurityHold } from '../users/security-hold';
 import { getVisibleMember } from '../users/visibility';
@@ -25,15 +25,12 @@ const CORRECTABLE_FIELDS = [
 const listFormat = new Intl.ListFormat('en-GB');
 
 function rethrowUniqueConflict(error: unknown): never {
-  if (isUniqueViolation(error, 'users_email_key')) {
-    throw new ConflictError('email_taken', 'Another account has this email.', { field: 'email' });
-  }
   if (isUniqueViolation(error, 'users_pension_number_key')) {
     throw new ConflictError('pension_number_taken', 'Another member has this pension number.', {
       field: 'pensionNumber',
     });
   }
-  throw error;
+  rethrowEmailConflict(error);
 }
 
 /** Whoever controls the email can reset the password, so a change is treated like a reset. */
