@@ -36,7 +36,7 @@ function ChangePasswordDialog(): ReactNode {
 }
 
 function ProfilePage(): ReactNode {
-  const { fullName, email } = useStaffUser();
+  const { fullName, email, employerName } = useStaffUser();
   return (
     <Page
       title="Your sign-in"
@@ -48,6 +48,7 @@ function ProfilePage(): ReactNode {
           items={[
             { label: 'Name', value: fullName },
             { label: 'Email', value: email },
+            { label: 'Employer', value: employerName },
           ]}
         />
       </Card>

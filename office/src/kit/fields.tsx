@@ -1,5 +1,8 @@
 import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
-import { useId, type ComponentProps, type ReactNode } from 'react';
+import { useId, type ChangeEvent, type ComponentProps, type ReactNode } from 'react';
+import { FileText, Upload } from 'react-feather';
+import { IconDisc } from './icon-disc';
+import { TwoLine } from './layout';
 
 export interface FieldProps<Value> extends FieldBinding<Value> {
   label: string;
@@ -140,17 +143,26 @@ export function FileField({
   help,
   error,
   accept,
+  value,
   onChange,
 }: FieldProps<File | null> & { accept: string }): ReactNode {
+  function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
+    onChange(target.files?.[0] ?? null);
+    // Otherwise, choosing the same file again after correcting it fires no change event.
+    target.value = '';
+  }
+
   return (
     <FieldFrame label={label} help={help} error={error}>
-      {(attributes) => (
-        <input
-          {...attributes}
-          type="file"
-          accept={accept}
-          onChange={(event) => onChange(event.target.files?.[0] ?? null)}
-        />
+      {({ className, ...attributes }) => (
+        <div className={`${className} drop-zone`}>
+          <input {...attributes} type="file" accept={accept} title="" onChange={handleChange} />
+          <IconDisc icon={value ? FileText : Upload} />
+          <TwoLine
+            title={<strong>{value?.name ?? 'Choose a file'}</strong>}
+            caption={value ? 'Choose or drop another file' : 'or drop it here'}
+          />
+        </div>
       )}
     </FieldFrame>
   );

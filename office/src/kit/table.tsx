@@ -16,7 +16,8 @@ export interface TableProps<Row> {
   columns: readonly Column<Row>[];
   rows: readonly Row[];
   getRowKey: (row: Row) => Key;
-  empty: EmptyStateProps;
+  /** Without it, a table with no rows renders nothing. */
+  empty?: EmptyStateProps;
   footer?: ReactNode;
 }
 
@@ -29,7 +30,7 @@ export function Table<Row>({
   empty,
   footer,
 }: TableProps<Row>): ReactNode {
-  if (rows.length === 0) return <EmptyState {...empty} />;
+  if (rows.length === 0) return empty && <EmptyState {...empty} />;
   return (
     <div className="card table-frame">
       <div className="table-scroll" tabIndex={0}>

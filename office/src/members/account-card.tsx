@@ -8,9 +8,14 @@ import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { staffMembersApi, type MemberRecord } from '@rumbu/contract/staff/members';
 import type { ReactNode } from 'react';
 import { callApi } from '../api';
+import { ReverseTransactionButton } from '../finance/reverse-transaction-button';
 import { Card, Figures, PagedTable, StatusLabel, TwoLine, type Column } from '../kit';
 
 const PAGE_SIZE = 8;
+
+function isReversible({ kind, contributionType, amount, reversedAmount }: Transaction): boolean {
+  return (contributionType !== null || kind === 'reward') && reversedAmount !== amount;
+}
 
 const COLUMNS: Column<Transaction>[] = [
   {
@@ -32,6 +37,13 @@ const COLUMNS: Column<Transaction>[] = [
         caption={row.reversedAmount && `${formatNaira(row.reversedAmount)} reversed`}
       />
     ),
+  },
+  {
+    header: 'Actions',
+    isHeaderHidden: true,
+    align: 'end',
+    renderCell: (row) =>
+      isReversible(row) && <ReverseTransactionButton reference={row.reference} />,
   },
 ];
 

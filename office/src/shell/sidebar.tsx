@@ -34,7 +34,10 @@ function SidebarFooter(): ReactNode {
   });
   return (
     <div className="sidebar-footer">
-      <TwoLine title={<Link to="/profile">{user.fullName}</Link>} caption={user.email} />
+      <TwoLine
+        title={<Link to="/profile">{user.fullName}</Link>}
+        caption={user.employerName ?? 'Administrator'}
+      />
       <button
         type="button"
         className="icon-button"

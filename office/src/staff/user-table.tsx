@@ -1,18 +1,11 @@
 import { formatDate } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
-import { inviteeSchema, staffUsersApi, type ManagedUser } from '@rumbu/contract/staff/users';
+import { staffUsersApi, type ManagedUser } from '@rumbu/contract/staff/users';
 import type { ReactNode } from 'react';
 import { UserPlus } from 'react-feather';
 import { callApi } from '../api';
-import {
-  FormDialog,
-  PagedTable,
-  StatusLabel,
-  TextField,
-  TwoLine,
-  type ButtonAppearance,
-  type Column,
-} from '../kit';
+import { PagedTable, StatusLabel, TwoLine, type ButtonAppearance, type Column } from '../kit';
+import { InviteDialog } from './invite-dialog';
 import { USER_STATUS_LABELS, UserActions } from './user-actions';
 
 type UserGroup = { role: 'administrator' } | { role: 'employer'; employerId: string };
@@ -54,22 +47,10 @@ export function InviteUserDialog({
   group: UserGroup;
 }): ReactNode {
   return (
-    <FormDialog
-      trigger={{ icon: UserPlus, ...trigger }}
-      title={trigger.label}
+    <InviteDialog
+      trigger={trigger}
       description="They get an email with the steps to choose their own password."
-      schema={inviteeSchema}
-      initialValues={{ fullName: '', email: '' }}
-      submitLabel="Send invitation"
-      successMessage="Invitation sent."
       onSubmit={(invitee) => callApi(staffUsersApi.inviteUser, { body: { ...invitee, ...group } })}
-    >
-      {(form) => (
-        <>
-          <TextField label="Full name" {...form.bindField('fullName')} />
-          <TextField label="Email" type="email" {...form.bindField('email')} />
-        </>
-      )}
-    </FormDialog>
+    />
   );
 }

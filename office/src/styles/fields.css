@@ -41,22 +41,29 @@ textarea.input {
   resize: vertical;
 }
 
-.input[type='file'] {
-  padding: 20px;
+.drop-zone {
+  position: relative;
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 16px;
   border-style: dashed;
-  cursor: pointer;
+  overflow-wrap: anywhere;
 }
 
-.input::file-selector-button {
-  min-height: var(--control-height-small);
-  margin-right: 12px;
-  padding: 0 14px;
-  border: 0;
-  border-radius: var(--radius-round);
-  color: var(--primary);
-  background: var(--primary-tint);
-  font: inherit;
-  font-weight: 700;
+.drop-zone:hover {
+  border-color: var(--primary);
+}
+
+.drop-zone:has(:focus-visible) {
+  outline: 2px solid var(--primary);
+}
+
+.drop-zone input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
   cursor: pointer;
 }
 

@@ -1,31 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 import { SAMPLE_PASSWORD } from '../../../dev/factories/users';
 import type { TestStack } from '../../support/stack';
-
-/** Runs `requestCode`, then returns the code in the next mail to `email` that holds one. */
-export async function captureCode(
-  stack: TestStack,
-  email: string,
-  requestCode: () => Promise<unknown>,
-) {
-  const previousCount = stack.listMailTo(email).length;
-  const findCode = () =>
-    stack
-      .listMailTo(email)
-      .slice(previousCount)
-      .map(({ text }) => /\b\d{6}\b/.exec(text)?.[0])
-      .find(Boolean);
-  await requestCode();
-  await expect.poll(findCode).toBeDefined();
-  return findCode();
-}
+import { captureEmailedCode } from './auth';
 
 /** Signs in through the forms and leaves `page` on the overview. */
 export async function signInToOffice(page: Page, stack: TestStack, user: { email: string }) {
   await page.goto(`${stack.apiUrl}/office/`);
   await page.getByLabel('Email').fill(user.email);
   await page.getByLabel('Password').fill(SAMPLE_PASSWORD);
-  const code = await captureCode(stack, user.email, () =>
+  const code = await captureEmailedCode(stack, user.email, () =>
     page.getByRole('button', { name: 'Continue' }).click(),
   );
   await page.getByLabel('Code').fill(code);
