@@ -1,4 +1,5 @@
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
+import type { ApiError, Endpoint } from '@rumbu/contract';
 import type { ApiClient } from '@rumbu/contract/client';
 import type { TextCipher } from '@/offline/agent/encrypted-collection';
 import type { NewContribution } from '@/offline/agent/queue';
@@ -6,8 +7,10 @@ import type { RegistrationValues } from '@/offline/agent/queue-items';
 import { openAgentWorkspace, type WorkspaceOptions } from '@/offline/agent/workspace';
 import { SAMPLE_BANK } from '../../dev/factories/kyc';
 import { createReadableCode } from '../../server/src/ids';
+import { createAgentScenario } from './agents';
 import { createMemoryFiles } from './memory-files';
 import { createMemoryStorage } from './memory-storage';
+import type { TestStack } from './stack';
 
 const IV_LENGTH = 12;
 
@@ -88,5 +91,46 @@ export function buildQueuedContribution(
     amount: '5000.00',
     channel: 'pos',
     ...overrides,
+  };
+}
+
+/** An agent's open workspace. A test replaces `network.intercept` to lose or refuse requests. */
+export async function createQueueScenario(stack: TestStack) {
+  const scenario = await createAgentScenario(stack);
+  const device = createAgentDevice();
+  const network = { intercept: (send: () => Promise<unknown>, _endpoint: Endpoint) => send() };
+  const callApi = ((endpoint, request) =>
+    network.intercept(() => scenario.callApi(endpoint, request), endpoint)) as ApiClient;
+  const openWorkspace = (overrides: Partial<WorkspaceOptions> = {}) =>
+    device.openWorkspace(scenario.agent.id, callApi, { getNow: stack.clock.now, ...overrides });
+  const workspace = await openWorkspace();
+  const { queue } = workspace;
+  return {
+    ...scenario,
+    device,
+    network,
+    workspace,
+    queue,
+    openWorkspace,
+    listStates: () => queue.store.getValue().map((item) => item.state),
+    restoreNetwork() {
+      network.intercept = (send) => send();
+    },
+    /** Fails money requests with `error`, before or after the server handles them. */
+    failRequests(error: ApiError, { reachesServer = false } = {}) {
+      network.intercept = async (send, endpoint) => {
+        if (!endpoint.idempotent) return send();
+        if (reachesServer) await send();
+        throw error;
+      };
+    },
+    async queueContribution(
+      memberId = scenario.member.id,
+      overrides: Partial<NewContribution> = {},
+    ) {
+      const contribution = buildQueuedContribution(memberId, overrides);
+      await queue.addContribution(contribution);
+      return contribution.id;
+    },
   };
 }
