@@ -1,4 +1,5 @@
 import { createHmac, randomUUID } from 'node:crypto';
+import { sendHttpRequest } from '../../../server/src/gateway/http-request';
 import type { GatewayFaults } from './faults';
 
 export const MERCHANT_ID = 'merchant_rumbu';
@@ -24,9 +25,8 @@ export function createWebhookSender(
     const signature = createHmac('sha512', secret).update(body).digest('hex');
     const headers = { 'content-type': 'application/json', 'x-webhook-signature-512': signature };
     try {
-      const response = await fetch(url, { method: 'POST', headers, body });
-      await response.arrayBuffer();
-      if (!response.ok) heldBodies.push(body);
+      const { status } = await sendHttpRequest(url, { method: 'POST', headers }, body);
+      if (status !== 200) heldBodies.push(body);
     } catch {
       heldBodies.push(body);
     }

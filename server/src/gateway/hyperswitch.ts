@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import * as z from 'zod';
 import type { Settings } from '../settings';
 import { GatewayUnavailableError, type Charge, type Gateway, type GatewayPayment } from './gateway';
+import { sendHttpRequest } from './http-request';
 import { convertToKobo, hyperswitchPaymentSchema, toGatewayPayment } from './hyperswitch-payment';
 
 const SIGNATURE_HEADER = 'x-webhook-signature-512';
@@ -13,7 +14,7 @@ const NOT_FOUND_CODE = 'HE_02';
 /** An error with one of these HTTP statuses concerns the request itself. `blocked` comes with 200. */
 const REFUSAL_STATUSES = [200, 400, 404, 422];
 
-const errorSchema = z.object({ error: z.object({ code: z.string() }) });
+const errorSchema = z.object({ error: z.object({ code: z.string() }).optional() });
 const webhookSchema = z.object({
   event_type: z.string(),
   content: z.object({ object: z.object({ payment_id: z.string().nullish() }) }),
@@ -31,22 +32,23 @@ function isRefusal(reply: Reply): boolean {
 
 export function createHyperswitchGateway(settings: Settings, logger: Logger): Gateway {
   async function sendRequest(method: string, path: string, payload?: object): Promise<Reply> {
+    const options = {
+      method,
+      headers: {
+        'api-key': settings.GATEWAY_API_KEY,
+        ...(payload && { 'content-type': 'application/json' }),
+      },
+      signal: AbortSignal.timeout(settings.GATEWAY_TIMEOUT_MS),
+    };
     try {
-      const response = await fetch(`${settings.GATEWAY_URL}${path}`, {
-        method,
-        headers: {
-          'api-key': settings.GATEWAY_API_KEY,
-          ...(payload && { 'content-type': 'application/json' }),
-        },
-        body: payload && JSON.stringify(payload),
-        // A redirect would carry the API key to another host.
-        redirect: 'error',
-        signal: AbortSignal.timeout(settings.GATEWAY_TIMEOUT_MS),
-      });
-      const text = await response.text();
+      const url = `${settings.GATEWAY_URL}${path}`;
+      const { status, text } = await sendHttpRequest(
+        url,
+        options,
+        payload && JSON.stringify(payload),
+      );
       const body: unknown = text === '' ? null : JSON.parse(text);
-      const errorCode = errorSchema.safeParse(body).data?.error.code;
-      return { status: response.status, body, errorCode };
+      return { status, body, errorCode: errorSchema.safeParse(body).data?.error?.code };
     } catch (error) {
       logger.warn({ err: error }, 'gateway request failed');
       throw new GatewayUnavailableError();

@@ -1,5 +1,4 @@
 import { nextScheduledRun } from '@rumbu/contract';
-import { getToday } from '../clock';
 import { definePreparedStatement } from '../database/prepared';
 import { runInTransaction, type Dependencies, type TransactionScope } from '../dependencies';
 import { RefusalError } from '../errors';
@@ -32,6 +31,7 @@ const claimRun = definePreparedStatement<
 async function storeScheduledPayment(
   scope: TransactionScope,
   schedule: ScheduleRecord,
+  today: string,
 ): Promise<StoredPayment | null> {
   const { userId, accountId, type, amount } = schedule;
   await assertAccountFundable(scope, userId, accountId);
@@ -39,7 +39,6 @@ async function storeScheduledPayment(
   if (!card) return null;
 
   const paymentId = createId();
-  const today = getToday(scope);
   const followingRunDate = nextScheduledRun({ ...schedule, after: today });
   const [claim] = await claimRun(scope.db, { ...schedule, paymentId, today, followingRunDate });
   if (!claim) return null;
@@ -59,12 +58,13 @@ async function isStillFailed(dependencies: Dependencies, paymentId: string): Pro
 export async function chargeSchedule(
   dependencies: Dependencies,
   schedule: ScheduleRecord,
+  today: string,
 ): Promise<void> {
   const { openPaymentId } = schedule;
   if (openPaymentId && !(await isStillFailed(dependencies, openPaymentId))) return;
   try {
     const stored = await runInTransaction(dependencies, (scope) =>
-      storeScheduledPayment(scope, schedule),
+      storeScheduledPayment(scope, schedule, today),
     );
     if (stored) await submitPayment(dependencies, stored.payment, stored.card);
   } catch (error) {

@@ -34,8 +34,10 @@ async function applyChargeOutcomes(dependencies: Dependencies): Promise<void> {
   );
 }
 
-async function listDueSchedules(dependencies: Dependencies): Promise<ScheduleRecord[]> {
-  const { db, clock } = dependencies;
+async function listDueSchedules(
+  { db, clock }: Dependencies,
+  today: string,
+): Promise<ScheduleRecord[]> {
   const activeSchedules = db
     .selectFrom('schedules')
     .selectAll('schedules')
@@ -50,7 +52,7 @@ async function listDueSchedules(dependencies: Dependencies): Promise<ScheduleRec
     .execute();
   const dueRuns = await activeSchedules
     .where('openPaymentId', 'is', null)
-    .where('nextRunDate', '<=', getToday(dependencies))
+    .where('nextRunDate', '<=', today)
     .orderBy('nextRunDate')
     .execute();
   return [...dueRuns, ...dueRetries];
@@ -58,10 +60,11 @@ async function listDueSchedules(dependencies: Dependencies): Promise<ScheduleRec
 
 export async function chargeDueSchedules(dependencies: Dependencies): Promise<void> {
   await applyChargeOutcomes(dependencies);
-  const schedules = await listDueSchedules(dependencies);
+  const today = getToday(dependencies);
+  const schedules = await listDueSchedules(dependencies, today);
   if (schedules.length === 0) return;
   await sweepRows(dependencies.logger, schedules, (schedule) =>
-    chargeSchedule(dependencies, schedule),
+    chargeSchedule(dependencies, schedule, today),
   );
   await applyChargeOutcomes(dependencies);
 }
