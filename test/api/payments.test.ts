@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { paymentsApi } from '@rumbu/contract/api/payments';
 import { expect } from 'vitest';
+import { createChild } from '../../dev/factories/children';
 import { buildNewPayment, payByCard, startPayment } from '../../dev/factories/payments';
 import { TEST_CARDS } from '../../dev/stand-ins/gateway/cards';
 import { test } from '../support/api-test';
@@ -170,4 +171,19 @@ test('the sixteenth unpaid card page in an hour is refused', async ({ stack }) =
   await expect(startPayment(stack, payer)).rejects.toMatchObject({
     code: 'too_many_card_attempts',
   });
+});
+
+test('a child with no clean birth certificate cannot be funded', async ({ stack }) => {
+  const payer = await createPayer(stack);
+  const { account } = await createChild(stack, payer, { certificate: null });
+  await expect(startPayment(stack, payer, { accountId: account.id })).rejects.toMatchObject({
+    code: 'certificate_required',
+  });
+});
+
+test("a payment for a child is credited to the child's account", async ({ stack }) => {
+  const payer = await createPayer(stack);
+  const accountId = (await createChild(stack, payer)).account.id;
+  await payByCard(stack, payer, { accountId });
+  expect(await listTransactions(stack, { accountId })).toMatchObject([{ amount: '10000.00' }]);
 });
