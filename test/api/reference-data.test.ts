@@ -2,14 +2,10 @@ import { referenceDataApi } from '@rumbu/contract/api/reference-data';
 import { staffReferenceDataApi } from '@rumbu/contract/staff/reference-data';
 import { expect } from 'vitest';
 import { publishTodaysPrice } from '../../dev/factories/pfas';
-import { createSampleUser } from '../../dev/factories/users';
 import { test } from '../support/api-test';
+import { createAdministratorClient } from '../support/requests';
 
 const { createPfa, createBank, updateBank } = staffReferenceDataApi;
-
-async function createAdministratorClient(stack) {
-  return stack.createClient(await createSampleUser(stack.dependencies, 'administrator'));
-}
 
 test('a PFA can be chosen only once it has a price', async ({ stack }) => {
   const callApi = await createAdministratorClient(stack);

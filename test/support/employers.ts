@@ -1,6 +1,7 @@
 import { remittancesApi, type Remittance } from '@rumbu/contract/staff/remittances';
 import { createEmployerUser, linkMemberToEmployer } from '../../dev/factories/employers';
-import { createMember, createSampleUser, type MemberOptions } from '../../dev/factories/users';
+import { createMember, type MemberOptions } from '../../dev/factories/users';
+import { createAdministratorClient } from './requests';
 import type { TestStack } from './stack';
 
 export const REMITTANCE_MONTH = '2025-03';
@@ -19,9 +20,7 @@ export async function setUpEmployer(stack: TestStack, employerName?: string) {
   const { dependencies } = stack;
   const user = await createEmployerUser(dependencies, { employerName });
   const callApi = stack.createClient(user);
-  const callAsAdministrator = stack.createClient(
-    await createSampleUser(dependencies, 'administrator'),
-  );
+  const callAsAdministrator = await createAdministratorClient(stack);
   return {
     user,
     callApi,

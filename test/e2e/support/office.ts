@@ -35,3 +35,21 @@ export async function submitDialog(
   await dialog.getByRole('button', { name: submitLabel, exact: true }).click();
   await expect(dialog).toBeHidden();
 }
+
+/** Follows an invitation, chooses the sample password and leaves `page` on the overview. */
+export async function activateOfficeUser(page: Page, stack: TestStack, email: string) {
+  await page.goto(`${stack.apiUrl}/office/activate`);
+  await page.getByLabel('Email').fill(email);
+  const code = await captureEmailedCode(stack, email, () =>
+    page.getByRole('button', { name: 'Send code' }).click(),
+  );
+  await page.getByLabel('Code').fill(code);
+  await page.getByLabel('New password').fill(SAMPLE_PASSWORD);
+  await page.getByRole('button', { name: 'Save and sign in' }).click();
+  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+}
+
+export async function signOutOfOffice(page: Page) {
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+}
