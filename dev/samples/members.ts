@@ -1,3 +1,4 @@
+import { markNotificationsRead } from '../../server/src/notifications/inbox';
 import { payAndSaveCard, payByCard } from '../factories/payments';
 import { createMember, type SampleMember } from '../factories/users';
 import type { Sample, SeedContext } from '../seed';
@@ -6,6 +7,7 @@ import { TEST_CARDS } from '../stand-ins/gateway/cards';
 const SAVER = { email: 'ada@example.com', fullName: 'Ada Okafor' };
 const RECENT_PAYER = { email: 'history@example.com', fullName: 'Tunde Bakare' };
 const HISTORY_MONTHS = 24;
+const UNREAD_NOTIFICATION_DAYS = 25;
 const DAYS_PER_MONTH = 30.4;
 
 /** Monthly contributions that rise every half year, and a voluntary one every four months. */
@@ -27,6 +29,7 @@ function addSaverSteps({ stack, pfaIds: [pfaId], addStep }: SeedContext): void {
       payByCard(stack, member, { amount: '50000', type: 'voluntary', cardId }),
     );
   }
+  addStep(UNREAD_NOTIFICATION_DAYS, () => markNotificationsRead(stack.dependencies.db, member.id));
 }
 
 async function createRecentPayer({ stack, pfaIds: [pfaId] }: SeedContext): Promise<void> {

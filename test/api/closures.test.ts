@@ -1,7 +1,7 @@
 import { closureApi } from '@rumbu/contract/api/closure';
 import { staffClosuresApi } from '@rumbu/contract/staff/closures';
 import { expect } from 'vitest';
-import { createChildAccount } from '../../dev/factories/child-accounts';
+import { createChild } from '../../dev/factories/children';
 import { postContribution } from '../../dev/factories/contributions';
 import { createSchedule, payByCard, startPayment } from '../../dev/factories/payments';
 import { createMember, createSampleUser } from '../../dev/factories/users';
@@ -85,8 +85,8 @@ test('an account that holds money stays open', async ({ stack }) => {
 
 test("a child's money blocks closing", async ({ stack }) => {
   const member = await createMember(stack.dependencies);
-  const child = await createChildAccount(stack.dependencies, member);
-  await postContribution(stack.dependencies, child.accountId, '500');
+  const child = await createChild(stack, member);
+  await postContribution(stack.dependencies, child.account.id, '500');
   expect((await openRequest(stack, member)).status.blockers).toEqual(['childFunds']);
 });
 

@@ -1,7 +1,7 @@
 import { accountsApi } from '@rumbu/contract/api/accounts';
 import { homeApi } from '@rumbu/contract/api/home';
 import { expect } from 'vitest';
-import { createChildAccount } from '../../dev/factories/child-accounts';
+import { createChild } from '../../dev/factories/children';
 import { postContribution } from '../../dev/factories/contributions';
 import { startPayment } from '../../dev/factories/payments';
 import { publishTodaysPrice } from '../../dev/factories/pfas';
@@ -46,8 +46,8 @@ test('Home answers for a member who has not submitted KYC', async ({ stack }) =>
 
 test("Home keeps children's money apart", async ({ stack }) => {
   const member = await createMember(stack.dependencies);
-  const child = await createChildAccount(stack.dependencies, member);
-  await postContribution(stack.dependencies, child.accountId, '7000');
+  const child = await createChild(stack, member);
+  await postContribution(stack.dependencies, child.account.id, '7000');
   expect(await getHome(stack, member)).toMatchObject({
     account: { totalValue: '0.00' },
     recentTransactions: [],
@@ -83,11 +83,11 @@ test('Home stays under 2 KB with a long history', async ({ stack }) => {
 
 test("the account list holds the member's own account, then their child's", async ({ stack }) => {
   const member = await createMember(stack.dependencies);
-  const child = await createChildAccount(stack.dependencies, member, 'Obi Okafor');
-  await createChildAccount(stack.dependencies, await createMember(stack.dependencies));
+  const child = await createChild(stack, member, { fullName: 'Obi Okafor' });
+  await createChild(stack, await createMember(stack.dependencies));
   const { accounts } = await stack.createClient(member)(accountsApi.listAccounts);
   expect(accounts).toMatchObject([
     { id: member.accountId, childName: null },
-    { id: child.accountId, childName: 'Obi Okafor' },
+    { id: child.account.id, childName: 'Obi Okafor' },
   ]);
 });

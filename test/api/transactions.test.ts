@@ -1,6 +1,6 @@
 import { transactionsApi } from '@rumbu/contract/api/transactions';
 import { expect } from 'vitest';
-import { createChildAccount } from '../../dev/factories/child-accounts';
+import { createChild } from '../../dev/factories/children';
 import { postContribution } from '../../dev/factories/contributions';
 import { createPfa } from '../../dev/factories/pfas';
 import { createMember, createSampleUser } from '../../dev/factories/users';
@@ -111,7 +111,7 @@ test('a member who has not submitted KYC gets an empty list', async ({ stack }) 
 
 test("a parent lists a child's transactions", async ({ stack }) => {
   const member = await createMemberWithHistory(stack);
-  const { accountId } = await createChildAccount(stack.dependencies, member);
+  const accountId = (await createChild(stack, member)).account.id;
   await postContribution(stack.dependencies, accountId, '650');
   expect(await listAmounts(stack, member, { accountId })).toEqual(['650.00']);
 });

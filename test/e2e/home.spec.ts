@@ -1,5 +1,6 @@
 import { publishTodaysPrice } from '../../dev/factories/pfas';
 import { createMember, createSampleUser } from '../../dev/factories/users';
+import { createPensioner } from '../../dev/factories/withdrawals';
 import { signIn, unlockApp } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { createFundedMember } from './support/member';
@@ -46,6 +47,13 @@ test('a member without an account is led to KYC', async ({ page, stack }) => {
 test('Home says that KYC was rejected', async ({ page, stack }) => {
   await signIn(page, stack, await createMember(stack.dependencies, { kycStatus: 'rejected' }));
   await expect(page.getByText('We could not verify your identity')).toBeVisible();
+});
+
+test("a pensioner's Home leads with what they can withdraw", async ({ page, stack }) => {
+  await signIn(page, stack, await createPensioner(stack, '50000'));
+  await expect(page.getByRole('group').first()).toHaveAccessibleName(
+    'You can withdraw: ₦50,000.00',
+  );
 });
 
 const FAILURES = [

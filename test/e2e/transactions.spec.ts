@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { createChildAccount } from '../../dev/factories/child-accounts';
+import { createChild } from '../../dev/factories/children';
 import { postContribution } from '../../dev/factories/contributions';
-import { payByCard } from '../../dev/factories/payments';
+import { payByCard, startPayment } from '../../dev/factories/payments';
 import { createMember } from '../../dev/factories/users';
 import { TEST_CARDS } from '../../dev/stand-ins/gateway/cards';
 import { TABLET_VIEWPORT } from '../support/chromium';
@@ -78,6 +78,14 @@ for (const [timezoneId, expectedDay] of [
   });
 }
 
+test('an unfinished payment shows as a notice, not as a row', async ({ page, stack }) => {
+  const member = await createFundedMember(stack);
+  await startPayment(stack, member, { amount: '2000' });
+  await openTransactions(page, stack, member);
+  await expect(page.getByRole('status').filter({ hasText: '₦2,030.00' })).toBeVisible();
+  await expect(getContributionRows(page)).toHaveText([/₦10,000\.00/]);
+});
+
 test('scrolling loads older pages', async ({ page, stack }) => {
   const member = await createFundedMember(stack);
   for (let index = 0; index < 40; index++)
@@ -92,8 +100,8 @@ test('scrolling loads older pages', async ({ page, stack }) => {
 
 test("a parent switches to a child's transactions", async ({ page, stack }) => {
   const member = await createFundedMember(stack);
-  const child = await createChildAccount(stack.dependencies, member, 'Obi Okafor');
-  await postContribution(stack.dependencies, child.accountId, '700');
+  const child = await createChild(stack, member, { fullName: 'Obi Okafor' });
+  await postContribution(stack.dependencies, child.account.id, '700');
   await openTransactions(page, stack, member);
   await page.getByRole('radio', { name: 'Obi Okafor' }).click();
   await expect(getContributionRows(page)).toHaveText([/₦700\.00/]);

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
+import { ListDetail } from '@/components/common/list-detail';
 import { Screen } from '@/components/common/screen';
-import { TransactionBrowser } from '@/components/transactions/transaction-browser';
+import { ReceiptView } from '@/components/transactions/receipt-view';
+import { TransactionList } from '@/components/transactions/transaction-list';
+import { openReceipt } from '@/components/transactions/transaction-row';
 
 export default function TransactionsScreen(): ReactNode {
   return (
@@ -11,7 +14,16 @@ export default function TransactionsScreen(): ReactNode {
       size="wide"
       isScrollable={false}
     >
-      <TransactionBrowser />
+      <ListDetail
+        renderList={(selection) => <TransactionList {...selection} />}
+        renderDetail={(transactionId) => <ReceiptView transactionId={transactionId} />}
+        openDetail={openReceipt}
+        prompt={{
+          icon: 'file-text',
+          title: 'Receipt',
+          message: 'Choose a transaction to see and share its receipt.',
+        }}
+      />
     </Screen>
   );
 }

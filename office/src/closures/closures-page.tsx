@@ -12,6 +12,7 @@ import {
   Page,
   PagedTable,
   ReasonDialog,
+  Stack,
   StatusLabel,
   Tabs,
   useTabs,
@@ -21,11 +22,11 @@ import {
 function Readiness({ blockers }: Pick<QueuedClosure, 'blockers'>): ReactNode {
   if (blockers.length === 0) return <StatusLabel label="Ready to close" tone="success" />;
   return (
-    <Inline>
+    <Stack>
       {blockers.map((blocker) => (
         <StatusLabel key={blocker} label={CLOSURE_BLOCKER_LABELS[blocker]} tone="warning" />
       ))}
-    </Inline>
+    </Stack>
   );
 }
 

@@ -37,7 +37,7 @@ export function GettingStarted(): ReactNode {
             Open your pension
           </Text>
           <Text tone="onGradient">
-            Save what you can, when you can, and see what it is worth every day.
+            Save what you can, when you can, and always know what it is worth.
           </Text>
         </HeadlineCard>
       }

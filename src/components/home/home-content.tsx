@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Columns } from '@/components/common/columns';
 import { HomeChartCard } from '@/components/plan/home-chart-card';
 import { PensionerSummary } from '@/components/withdrawals/pensioner-summary';
+import { UnresolvedWithdrawalBanner } from '@/components/withdrawals/unresolved-withdrawal-banner';
 import { ChildrenSummary } from './children-summary';
 import { GettingStarted } from './getting-started';
 import { PendingPaymentsNotice } from './pending-payments-notice';
@@ -37,6 +38,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
   return (
     <>
       <VerificationBanners home={home} />
+      <UnresolvedWithdrawalBanner />
       <PendingPaymentsNotice count={home.pendingPaymentCount} />
       <Columns
         start={

@@ -8,7 +8,7 @@ export function PendingPaymentsNotice({ count }: { count: number }): ReactNode {
   return (
     <Banner
       icon="clock"
-      message={`${formatCount(count, 'payment is', 'payments are')} not confirmed or counted yet.`}
+      message={`${formatCount(count, 'payment is', 'payments are')} not confirmed, and not in your total yet.`}
       action={{ label: 'View', onPress: () => router.navigate('/transactions') }}
     />
   );

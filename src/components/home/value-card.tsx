@@ -21,9 +21,14 @@ export function ValueCard({ account }: { account: AccountFigures }): ReactNode {
           tone="onGradient"
           style={styles.totalValue}
         />
-        <Text variant="caption" tone="onGradient">
-          {account.pfaName} · valued {formatDate(account.priceDate)}
-        </Text>
+        <Inline justify="space-between" style={styles.caption}>
+          <Text variant="caption" tone="onGradient" style={styles.pfaName}>
+            {account.pfaName}
+          </Text>
+          <Text variant="caption" tone="onGradient">
+            Valued {formatDate(account.priceDate)}
+          </Text>
+        </Inline>
       </View>
       <View style={[styles.divider, { backgroundColor: onGradient }]} />
       <Inline>
@@ -50,6 +55,8 @@ export function ValueCard({ account }: { account: AccountFigures }): ReactNode {
 const styles = StyleSheet.create({
   totalValue: { gap: SPACE[1] },
   divider: { height: StyleSheet.hairlineWidth, opacity: 0.3, marginVertical: SPACE[1] },
-  smallFigure: { flexGrow: 1 },
+  caption: { rowGap: 0 },
+  pfaName: { flexShrink: 1 },
+  smallFigure: { flexGrow: 1, minWidth: '45%' },
   hideSwitch: { position: 'absolute', top: SPACE[1], right: SPACE[2] },
 });

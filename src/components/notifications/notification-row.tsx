@@ -31,6 +31,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       tone={tone}
       title={maskAmounts(title)}
       subtitle={maskAmounts(body)}
+      trailing={false}
       isHighlighted={!isRead}
       onPress={openSubject}
     >

@@ -14,7 +14,7 @@ interface SubjectDefinition {
 export const NOTIFICATION_SUBJECTS: Record<NotificationSubject, SubjectDefinition> = {
   transaction: {
     icon: 'file-text',
-    tone: 'success',
+    tone: 'info',
     href: '/transactions',
     getRecordHref: (transactionId) => ({ pathname: '/receipt', params: { transactionId } }),
   },
@@ -29,7 +29,7 @@ export const NOTIFICATION_SUBJECTS: Record<NotificationSubject, SubjectDefinitio
   withdrawal: {
     icon: 'arrow-up-right',
     tone: 'warning',
-    href: '/withdrawals',
+    href: '/withdraw',
     getRecordHref: (withdrawalId) => ({ pathname: '/withdrawal', params: { withdrawalId } }),
   },
   transfer: { icon: 'shuffle', tone: 'info', href: '/transfers' },

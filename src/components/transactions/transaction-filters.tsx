@@ -1,9 +1,7 @@
 import { getAccountLabel } from '@rumbu/contract/api/accounts';
 import type { TransactionFilter } from '@rumbu/contract/api/transactions';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ChipGroup, SearchField, type Option } from '@/components/ui';
-import { GUTTER, SPACE } from '@/constants/tokens';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import type { TransactionCriteriaState } from '@/hooks/use-transaction-criteria';
 import { accountsQuery } from '@/services/accounts';
@@ -36,7 +34,7 @@ function AccountChips({ state }: { state: TransactionCriteriaState }): ReactNode
 export function TransactionFilters({ state }: { state: TransactionCriteriaState }): ReactNode {
   const childCount = useScreenQuery(homeQuery).data?.children.count ?? 0;
   return (
-    <View style={styles.filters}>
+    <>
       {childCount > 0 && <AccountChips state={state} />}
       <SearchField
         label="Search transactions"
@@ -50,10 +48,6 @@ export function TransactionFilters({ state }: { state: TransactionCriteriaState 
         value={state.criteria.filter}
         onChange={state.setFilter}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: { gap: SPACE[2], paddingHorizontal: GUTTER, paddingBottom: SPACE[1] },
-});

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ListSelection } from '@/components/common/list-detail';
 import { PagedList } from '@/components/common/paged-list';
+import { LoadingView } from '@/components/common/query-view';
+import { PendingPaymentsBanner } from '@/components/payments/pending-payments-banner';
 import { MessageView } from '@/components/ui';
 import { usePagedScreenQuery } from '@/hooks/use-screen-query';
 import {
@@ -11,11 +15,6 @@ import { formatDayTitle } from '@/utils/day-title';
 import { NoTransactions } from './no-transactions';
 import { TransactionFilters } from './transaction-filters';
 import { TransactionRow } from './transaction-row';
-
-interface TransactionListProps {
-  selectedId?: string;
-  onSelect: (transactionId: string) => void;
-}
 
 function EmptyResult({ state }: { state: TransactionCriteriaState }): ReactNode {
   const { filter, search, accountId } = state.criteria;
@@ -40,27 +39,35 @@ function EmptyResult({ state }: { state: TransactionCriteriaState }): ReactNode 
   );
 }
 
-export function TransactionList({ selectedId, onSelect }: TransactionListProps): ReactNode {
+export function TransactionList({ selectedId, onSelect }: ListSelection): ReactNode {
   const state = useTransactionCriteria();
   const query = usePagedScreenQuery(createTransactionsQuery(state.criteria));
   return (
-    <>
-      <TransactionFilters state={state} />
-      <PagedList
-        // New criteria start at the top of the list.
-        key={JSON.stringify(state.criteria)}
-        query={query}
-        empty={<EmptyResult state={state} />}
-        getGroupTitle={(transaction) => formatDayTitle(transaction.createdAt)}
-        renderRow={(transaction) => (
+    <PagedList
+      query={query}
+      header={
+        <>
+          <TransactionFilters state={state} />
+          <PendingPaymentsBanner />
+        </>
+      }
+      empty={query.isPlaceholderData ? <LoadingView /> : <EmptyResult state={state} />}
+      getGroupTitle={(transaction) => formatDayTitle(transaction.createdAt)}
+      renderRow={(transaction) => (
+        <View style={query.isPlaceholderData && styles.outdatedRow}>
           <TransactionRow
             transaction={transaction}
             timestamp="time"
             isSelected={transaction.id === selectedId}
             onPress={() => onSelect(transaction.id)}
           />
-        )}
-      />
-    </>
+        </View>
+      )}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  // The rows of the previous criteria stay on screen while the new ones load.
+  outdatedRow: { opacity: 0.4 },
+});
