@@ -43,11 +43,15 @@ export async function submitPassword(
 }
 
 /** Types a new PIN twice. */
-export async function choosePin(page: Page, pin = SAMPLE_PIN) {
+export async function choosePin(page: Page, pin = SAMPLE_PIN, repeatedPin = pin) {
   await page.getByRole('heading', { name: 'Choose a PIN' }).waitFor();
   await enterPin(page, pin);
   await page.getByRole('heading', { name: 'Confirm your PIN' }).waitFor();
-  await enterPin(page, pin);
+  await enterPin(page, repeatedPin);
+}
+
+export function declineBiometrics(page: Page) {
+  return page.getByRole('button', { name: 'Not now' }).click();
 }
 
 /** Opens the app and signs in through its screens, ending on Home or the agent's Dashboard. */
@@ -61,7 +65,8 @@ export async function signIn(
   await enterCode(page, await submitPassword(page, stack, user.email));
   if (user.pinHash === null) await choosePin(page);
   else await enterPin(page, SAMPLE_PIN);
-  await page.getByRole('button', { name: enablesBiometrics ? 'Turn on' : 'Not now' }).click();
+  if (enablesBiometrics) await page.getByRole('button', { name: 'Turn on' }).click();
+  else await declineBiometrics(page);
   await page.waitForURL(/\/(home|dashboard)$/);
 }
 
@@ -107,6 +112,6 @@ export async function registerMember(
   );
   await enterCode(page, code);
   await choosePin(page);
-  await page.getByRole('button', { name: 'Not now' }).click();
+  await declineBiometrics(page);
   await page.waitForURL(/\/kyc/);
 }
