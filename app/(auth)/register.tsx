@@ -31,7 +31,25 @@ export default function RegisterScreen(): ReactNode {
       setChallenge({ ...(await startRegistration(registration)), email: registration.email }),
   });
   // The form is taller than a phone, so the invalid field may be out of view.
-  const hasFieldError = FIELD_NAMES.some((name) => form.bindField(name).error);
+  const firstInvalidField = FIELD_NAMES.find((name) => form.bindField(name).error);
+  const footer = (
+    <>
+      {firstInvalidField && (
+        <Text variant="caption" tone="danger" align="center">
+          {firstInvalidField === 'hasConsented'
+            ? 'One thing is left: the tick box at the end of the form.'
+            : 'Correct the marked details to continue.'}
+        </Text>
+      )}
+      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
+      <Button
+        label="Create account"
+        size="large"
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
 
   return (
     <>
@@ -43,6 +61,7 @@ export default function RegisterScreen(): ReactNode {
           graphic={<IconDisc icon="user-plus" size={64} />}
           title="Create your account"
           message="Keep your national ID nearby for the next step."
+          footer={footer}
           onBack={goBack}
         >
           <PersonalDetailsFields bindField={form.bindField} />
@@ -56,18 +75,6 @@ export default function RegisterScreen(): ReactNode {
             {...form.bindField('referralCode')}
           />
           <ConsentField {...form.bindField('hasConsented')} />
-          <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-          <Button
-            label="Create account"
-            size="large"
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-          {hasFieldError && (
-            <Text variant="caption" tone="danger" align="center">
-              Correct the details marked above to continue.
-            </Text>
-          )}
         </AuthScreen>
       )}
     </>

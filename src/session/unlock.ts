@@ -35,6 +35,8 @@ export async function unlockSession(
     await saveSession(core, sessionId, { ...unlocked, pinFailureCount: 0 });
     updateState(core, { lockReason: null, renewedAt: Date.now() });
   } catch (error) {
+    const isSignedOutMeanwhile = core.store.getValue().current?.sessionId !== sessionId;
+    if (isSignedOutMeanwhile) throw error;
     if (hasErrorCode(error, 'session_ended')) await clearSession(core, error.message);
     if (!isAgent || !isServerUnreachable(error)) throw error;
     if (Date.now() >= Date.parse(expiresAt)) {

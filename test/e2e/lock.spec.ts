@@ -3,6 +3,7 @@ import { endUserSessions } from '../../server/src/auth/sessions';
 import { WRONG_PIN } from '../support/sign-in';
 import { enterPin, getUnlockHeading, signIn, unlockApp } from './support/auth';
 import { expect, test } from './support/fixtures';
+import { openTab } from './support/member';
 
 /** Opens a form under a controllable clock, and returns one of its fields. */
 async function openForm(page, stack) {
@@ -105,7 +106,7 @@ test('a 401 leads to Unlock, and the screen then loads', async ({ page, stack })
   await signIn(page, stack, await createMember(stack.dependencies));
   await page.getByText(/^Total .*value$/i).waitFor();
   stack.clock.advanceBy({ minutes: 16 });
-  await page.getByRole('tab', { name: 'Transactions' }).click();
+  await openTab(page, 'Transactions');
   await expect(page.getByText('Your session expired. Unlock to continue.')).toBeVisible();
   await unlockApp(page);
   await expect(page.getByRole('heading', { name: 'No transactions yet' })).toBeVisible();
@@ -116,7 +117,7 @@ test('a session that was ended elsewhere leads to Sign in', async ({ page, stack
   await signIn(page, stack, member);
   await page.getByText(/^Total .*value$/i).waitFor();
   await endUserSessions(stack.dependencies, member.id);
-  await page.getByRole('tab', { name: 'Transactions' }).click();
+  await openTab(page, 'Transactions');
   await expect(page.getByText('Your session has ended. Please sign in again.')).toBeVisible();
   await expect(page).toHaveURL('/sign-in');
 });

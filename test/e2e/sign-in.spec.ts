@@ -139,5 +139,5 @@ test('an invited agent activates their sign-in', async ({ page, stack }) => {
   await setPasswordByCode(page, stack, email, 'Activate your account');
   await choosePin(page);
   await declineBiometrics(page);
-  await expect(page).toHaveURL('/dashboard');
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
 });

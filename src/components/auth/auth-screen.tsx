@@ -7,22 +7,19 @@ import { CORNER, ELEVATION, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 
-export interface AuthScreenProps extends PropsWithChildren {
+interface AuthScreenProps extends PropsWithChildren {
   /** The wordmark, icon disc or avatar above the title. */
   graphic: ReactNode;
   title: string;
   message: string;
+  /** Pinned above the keyboard: the main button of a form that is taller than a phone. */
+  footer?: ReactNode;
   onBack?: () => void;
 }
 
 /** The centred layout of every screen before Home. On a tablet it sits on a card. */
-export function AuthScreen({
-  graphic,
-  title,
-  message,
-  onBack,
-  children,
-}: AuthScreenProps): ReactNode {
+export function AuthScreen(props: AuthScreenProps): ReactNode {
+  const { graphic, title, message, footer, onBack, children } = props;
   const backgroundColor = usePalette().card;
   const isTablet = useIsTablet();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE[4];
@@ -51,6 +48,9 @@ export function AuthScreen({
             {children}
           </View>
         </ScrollView>
+        {footer ? (
+          <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>
+        ) : null}
       </KeyboardAvoider>
     </PageBackground>
   );
@@ -66,7 +66,8 @@ const styles = StyleSheet.create({
   backButton: { position: 'absolute', top: SPACE[3], left: SPACE[4], zIndex: 1 },
   column: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: SPACE[4] },
   card: { padding: SPACE[8], borderRadius: CORNER.large, boxShadow: ELEVATION.card },
-  heading: { alignItems: 'center', gap: SPACE[2] },
+  footer: { gap: SPACE[2], paddingHorizontal: SPACE[5], paddingTop: SPACE[3] },
+  heading: { alignItems: 'center', gap: SPACE[2], marginBottom: SPACE[1] },
   graphic: { marginBottom: SPACE[2] },
   message: { maxWidth: '100%' },
 });

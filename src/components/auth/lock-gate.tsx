@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { invalidateServerData } from '@/config/query-client';
 import { useDevice } from '@/contexts/device';
@@ -24,6 +24,14 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     void device.hideFromAppSwitcher();
   }, [device]);
+
+  useEffect(() => {
+    if (isLocked) return;
+    // Runs before Unlock renders and takes the focus. An open keyboard would hide its keypad.
+    return store.subscribe(() => {
+      if (store.getValue().lockReason) Keyboard.dismiss();
+    });
+  }, [isLocked, store]);
 
   useEffect(() => {
     if (!isCoveringScreen) return;
