@@ -1,3 +1,4 @@
+import { staffAgentsApi } from '@rumbu/contract/staff/agents';
 import { enrolSampleMember } from '../../dev/factories/agents';
 import { SAMPLE_REJECT_REASON } from '../../dev/factories/kyc';
 import { createMember } from '../../dev/factories/users';
@@ -87,4 +88,23 @@ test('a tablet shows the member beside the list', async ({ page, stack }) => {
   await pressButton(page, /Ada Okafor.*RM/);
   await expect(page.getByRole('switch', { name: 'Prepare offline' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Members' })).toBeVisible();
+});
+
+test('a newly assigned member opens from the inbox, ready for a contribution', async ({
+  page,
+  stack,
+}) => {
+  const { agent, callOffice, listRecordedTransactions } = await signInAgent(page, stack);
+  const { id: memberId, accountId } = await createMember(stack.dependencies, {
+    fullName: 'Sani Bako',
+  });
+  const body = { agentId: agent.id, previousAgentId: null };
+  await callOffice(staffAgentsApi.assignMember, { params: { memberId }, body });
+  await pressButton(page, /^Notifications/);
+  await pressButton(page, /Sani Bako assigned to you/);
+  await pressButton(page, 'Record contribution');
+  await page.getByRole('textbox', { name: 'Amount' }).fill('5000');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Record');
+  await expect.poll(listRecordedTransactions).toMatchObject([{ accountId }]);
 });

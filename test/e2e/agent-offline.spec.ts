@@ -96,6 +96,19 @@ test('a second contribution on one day is questioned', async ({ page, stack }) =
   await expect(page.getByText('Already recorded for this member today: ₦5,000.00.')).toBeVisible();
 });
 
+test('after Send now fails offline, the item can still be deleted', async ({ page, stack }) => {
+  await goOfflineWithMember(page, stack);
+  await recordContribution(page, MEMBER, '5000');
+  await openTab(page, 'Queue');
+  await pressButton(page, 'Send now');
+  await page.getByText('No internet connection').waitFor();
+  await getQueueRow(page, MEMBER, 'Queued').click();
+  await pressButton(page, `Delete: ${MEMBER}`);
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Back');
+  await expect(page.getByText('Nothing to send')).toBeVisible();
+});
+
 test('the day sheet adds up offline', async ({ page, stack }) => {
   await goOfflineWithMember(page, stack);
   await recordContribution(page, MEMBER, '5000');

@@ -16,6 +16,8 @@ const agentActivitySchema = z.discriminatedUnion('kind', [
     kind: z.literal('contribution'),
     amount: amountSchema,
     status: agentContributionStatusSchema,
+    /** False once the member has been reassigned, when the agent can no longer open them. */
+    isMemberAssigned: z.boolean(),
   }),
   activityBaseSchema.extend({
     kind: z.literal('kyc'),

@@ -39,7 +39,7 @@ export const commissionSchema = z.object({
   status: z.enum(['pending', 'payable', 'reversed']),
   amount: amountSchema,
   memberName: z.string(),
-  transactionReference: z.string(),
+  paymentReference: z.string(),
   createdAt: instantSchema,
 });
 export type Commission = z.infer<typeof commissionSchema>;

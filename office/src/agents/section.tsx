@@ -1,5 +1,5 @@
 import { staffAgentPaymentsApi } from '@rumbu/contract/staff/agent-payments';
-import { Award, CheckSquare, MapPin, PauseCircle } from 'react-feather';
+import { Award, Link2, MapPin, PauseCircle } from 'react-feather';
 import { createQuery, queryClient } from '../api';
 import type { Section } from '../shell/section';
 import { AgentPage } from './agent-page';
@@ -23,7 +23,7 @@ export const section: Section = {
     {
       label: 'Agent payments',
       path: '/agent-payments',
-      icon: CheckSquare,
+      icon: Link2,
       group: 'Queues',
       order: 60,
       roles,

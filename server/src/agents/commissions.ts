@@ -15,6 +15,10 @@ type CommissionLine = Selectable<CommissionTable> & { status: CommissionStatus }
 
 const SMALLEST_AMOUNT = '0.01';
 
+/** The reference on the agent's receipt. Any other source reference names a card or an employer. */
+const paymentReference = sql<string>`case transactions.kind
+  when 'agentRecorded' then transactions.source_reference else transactions.reference end`;
+
 /** Compares the contributions that `creditFilter` selects, net of reversals, with `requiredAmount`. */
 function selectFundingStatus(
   creditFilter: RawBuilder<unknown>,
@@ -112,7 +116,7 @@ export async function listCommissions(
     .innerJoin('users', 'users.id', 'line.memberId')
     .innerJoin('transactions', 'transactions.id', 'line.transactionId')
     .selectAll('line')
-    .select(['users.fullName as memberName', 'transactions.reference as transactionReference']);
+    .select(['users.fullName as memberName', paymentReference.as('paymentReference')]);
   const page = await fetchPage(query, pageQuery, { table: 'line' });
   return mapPage(page, (line) => ({ ...line, createdAt: line.createdAt.toISOString() }));
 }

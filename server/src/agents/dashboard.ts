@@ -27,7 +27,8 @@ async function listRecentActivity(db: Database, agentId: string): Promise<AgentA
     .selectFrom('agentContributions')
     .innerJoin('users', 'users.id', 'agentContributions.memberId')
     .select(['agentContributions.id', 'agentContributions.createdAt', 'memberId', 'amount'])
-    .select(['users.fullName as memberName', contributionStatus.as('status')])
+    .select(['users.fullName as memberName', 'users.agentId as currentAgentId'])
+    .select(contributionStatus.as('status'))
     .where('agentContributions.agentId', '=', agentId)
     .orderBy('agentContributions.createdAt', 'desc')
     .orderBy('agentContributions.id', 'desc')
@@ -35,9 +36,10 @@ async function listRecentActivity(db: Database, agentId: string): Promise<AgentA
     .execute();
   const kycChanges = await listKycChanges(db, agentId, { limit: RECENT_ACTIVITY_COUNT });
   const activities: AgentActivity[] = [
-    ...contributions.map(({ createdAt, ...contribution }) => ({
+    ...contributions.map(({ createdAt, currentAgentId, ...contribution }) => ({
       ...contribution,
       kind: 'contribution' as const,
+      isMemberAssigned: currentAgentId === agentId,
       createdAt: createdAt.toISOString(),
     })),
     ...kycChanges.items.map((change) => ({ ...change, kind: 'kyc' as const })),

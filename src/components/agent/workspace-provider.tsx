@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { PageBackground } from '@/components/common/page-background';
+import { SignOutButton } from '@/components/auth/sign-out-button';
 import { QueryFallback } from '@/components/common/query-view';
+import { Screen } from '@/components/common/screen';
 import { AgentWorkspaceContext } from '@/contexts/agent-workspace';
 import { useDevice } from '@/contexts/device';
 import { useCurrentUser, useSession } from '@/contexts/session';
@@ -30,9 +31,10 @@ export function AgentWorkspaceProvider({ children }: PropsWithChildren): ReactNo
   });
   if (!query.data) {
     return (
-      <PageBackground>
+      <Screen title="Opening your saved work" navigation="none">
         <QueryFallback query={query} />
-      </PageBackground>
+        {query.error && <SignOutButton />}
+      </Screen>
     );
   }
   return (

@@ -29,7 +29,7 @@ import { formatDayTitle } from '@/utils/day-title';
 const TOTALLED_STATUSES = ['payable', 'pending'] as const;
 
 function CommissionRow({ commission }: { commission: Commission }): ReactNode {
-  const { kind, memberName, transactionReference, amount } = commission;
+  const { kind, memberName, paymentReference, amount } = commission;
   const maskAmounts = useAmountMask();
   const status = COMMISSION_STATUS_LABELS[commission.status];
   return (
@@ -37,7 +37,7 @@ function CommissionRow({ commission }: { commission: Commission }): ReactNode {
       icon={kind === 'enrolment' ? 'user-plus' : 'arrow-down-left'}
       tone={status.tone}
       title={memberName}
-      subtitle={`${COMMISSION_KIND_LABELS[kind]} · ${transactionReference}`}
+      subtitle={`${COMMISSION_KIND_LABELS[kind]} · ${paymentReference}`}
       value={maskAmounts(formatNaira(amount))}
     >
       <StatusLabel {...status} />

@@ -30,7 +30,7 @@ function ActivityRow({ activity }: { activity: AgentActivity }): ReactNode {
       subtitle={`${label} · ${time}`}
       value={maskAmounts(formatNaira(activity.amount))}
       valueTone={tone}
-      onPress={() => openMember(activity.memberId)}
+      onPress={activity.isMemberAssigned ? () => openMember(activity.memberId) : undefined}
     />
   );
 }

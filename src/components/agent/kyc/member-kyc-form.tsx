@@ -57,7 +57,9 @@ export function MemberKycForm({ memberId, kyc }: { memberId: string; kyc: Member
       )}
       <NationalIdField {...form.bindField('nationalId')} />
       <BankAndPfaFields bindField={form.bindField} isPfaLocked={previous?.isPfaLocked} />
-      {previous && <Banner message="A photo that you do not replace stays as it was." />}
+      {previous && (
+        <Banner message="Retake only a photo that was the problem. The other is kept." />
+      )}
       {PHOTO_FIELDS.map(({ kind, name, idField }) => (
         <PhotoField
           key={kind}

@@ -1,5 +1,6 @@
+import { formatDateTime } from '@rumbu/contract';
 import type { ReactNode } from 'react';
-import { Banner, Button, Card, MessageView } from '@/components/ui';
+import { Banner, Button, Card, DetailList, MessageView } from '@/components/ui';
 import { useQueueItem } from '@/hooks/use-agent-data';
 import type { RegistrationItem } from '@/offline/agent/queue-items';
 import { openMember, openRecordContribution } from '../navigation';
@@ -20,18 +21,30 @@ const REGISTRATION_EXPLANATIONS = {
   },
 };
 
-function RegistrationLinks({ item }: { item: RegistrationItem }): ReactNode {
-  if (item.state !== 'queued' && item.state !== 'sent') return null;
+function RegistrationSummary({ item }: { item: RegistrationItem }): ReactNode {
+  const { id, state, values, createdAt } = item;
   return (
     <>
-      <Button
-        label="Record contribution"
-        icon="plus"
-        variant="outline"
-        onPress={() => openRecordContribution(item.id)}
-      />
-      {item.state === 'sent' && (
-        <Button label="View member" variant="grey" onPress={() => openMember(item.id)} />
+      <Card>
+        <DetailList
+          details={[
+            { label: 'Member', value: getItemName(item) },
+            { label: 'Email', value: values.email },
+            { label: 'Phone number', value: values.phone },
+            { label: 'Recorded', value: formatDateTime(createdAt) },
+          ]}
+        />
+      </Card>
+      {(state === 'queued' || state === 'sent') && (
+        <Button
+          label="Record contribution"
+          icon="plus"
+          variant="outline"
+          onPress={() => openRecordContribution(id)}
+        />
+      )}
+      {state === 'sent' && (
+        <Button label="View member" variant="grey" onPress={() => openMember(id)} />
       )}
     </>
   );
@@ -52,16 +65,7 @@ export function ItemDetail({ itemId }: { itemId: string }): ReactNode {
   return (
     <>
       <Banner icon={icon} tone={tone} title={explanation.title} message={message} />
-      {isContribution ? (
-        <ContributionReceipt item={item} />
-      ) : (
-        <>
-          <Card>
-            <MessageView icon="user-plus" tone={tone} title={getItemName(item)} />
-          </Card>
-          <RegistrationLinks item={item} />
-        </>
-      )}
+      {isContribution ? <ContributionReceipt item={item} /> : <RegistrationSummary item={item} />}
       {item.state !== 'sent' && <ItemActions item={item} />}
     </>
   );

@@ -40,7 +40,7 @@ export function ConfirmContributionDialog(props: ConfirmDialogProps): ReactNode 
     <QuestionDialog
       icon="arrow-down-left"
       title={`Record ${formatNaira(amount)} for ${memberName}?`}
-      message="Confirm once they have paid the total."
+      message="Confirm once they have paid the total, quoting the reference."
       confirmLabel={isRepeat ? 'Record another' : 'Record'}
       onConfirm={() => queue.addContribution(contribution)}
       onClose={onClose}
@@ -51,7 +51,13 @@ export function ConfirmContributionDialog(props: ConfirmDialogProps): ReactNode 
           message={`Already recorded for this member today: ${todaysAmounts.map(formatNaira).join(', ')}.`}
         />
       )}
-      <DetailList details={toQuoteDetails(quoteContribution(amount))} />
+      <DetailList
+        details={[
+          { label: 'Member number', value: contribution.memberNumber },
+          { label: 'Reference', value: contribution.id },
+          ...toQuoteDetails(quoteContribution(amount)),
+        ]}
+      />
     </QuestionDialog>
   );
 }

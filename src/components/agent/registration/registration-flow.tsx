@@ -7,15 +7,16 @@ import { ItemResultScreen } from '../queue/item-result-screen';
 import { ADD_MEMBER_TITLE, StepScreen } from './step-screen';
 import {
   findIncompleteStep,
-  getOpeningStep,
+  findRefusedStep,
   REGISTRATION_STEPS,
   type RegistrationStep,
 } from './steps';
 
 function RegistrationForm({ id, item }: { id: string; item?: RegistrationItem }): ReactNode {
   const draft = useRegistrationDraft(id, item);
-  const [step, setStep] = useState(() => getOpeningStep(item?.fieldErrors ?? {}));
-  const [warning, setWarning] = useState(item?.lastError && `Not registered. ${item.lastError}`);
+  const refusedStep = findRefusedStep(item?.fieldErrors ?? {});
+  const [step, setStep] = useState(refusedStep ?? REGISTRATION_STEPS[0]);
+  const [warning, setWarning] = useState(refusedStep ? null : item?.lastError);
   const nextStep = REGISTRATION_STEPS[REGISTRATION_STEPS.indexOf(step) + 1];
   const isSaved = item !== undefined && !draft.saveError;
 

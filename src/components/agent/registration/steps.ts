@@ -41,10 +41,8 @@ export function findIncompleteStep(values: RegistrationValues): RegistrationStep
   return REGISTRATION_STEPS.find(({ schema }) => !schema.safeParse(values).success);
 }
 
-/** The step that holds a field which the server refused, or else the first step. */
-export function getOpeningStep(fieldErrors: Record<string, string>): RegistrationStep {
-  const refusedStep = REGISTRATION_STEPS.find(({ schema }) =>
-    Object.keys(fieldErrors).some((name) => name in schema.shape),
-  );
-  return refusedStep ?? REGISTRATION_STEPS[0];
+/** The step that holds a field which the server refused. */
+export function findRefusedStep(fieldErrors: Record<string, string>): RegistrationStep | undefined {
+  const refusedNames = Object.keys(fieldErrors);
+  return REGISTRATION_STEPS.find(({ schema }) => refusedNames.some((name) => name in schema.shape));
 }
