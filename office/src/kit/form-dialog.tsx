@@ -67,7 +67,12 @@ function OpenFormDialog<Values extends FormikValues, Output>(
         {children(form)}
         <ErrorBanner error={form.submitError} />
         <Inline justify="end">
-          <Button label={dismissLabel} tone="neutral" onClick={dismissDialog} />
+          <Button
+            label={dismissLabel}
+            tone="neutral"
+            disabled={form.isSubmitting}
+            onClick={dismissDialog}
+          />
           <Button
             type="submit"
             label={submitLabel}

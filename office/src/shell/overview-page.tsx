@@ -49,6 +49,8 @@ export function OverviewPage(): ReactNode {
   const entries = listNavigationEntries(useSections(), user.role);
   const queues = entries.filter((entry) => entry.fetchWaitingCount);
   const counts = useQueries({ queries: queues.map(createWaitingCountQuery) });
+  const busyQueues = queues.filter((_queue, index) => counts[index]?.data);
+  const idleQueues = queues.filter((queue) => !busyQueues.includes(queue));
   return (
     <Page title="Overview">
       <ErrorBanner
@@ -59,7 +61,7 @@ export function OverviewPage(): ReactNode {
         <p>Waiting for you</p>
         <p className="headline-figure">{describeWorkload(counts)}</p>
       </div>
-      <TileGroup title="To work through" entries={queues} />
+      <TileGroup title="To work through" entries={[...busyQueues, ...idleQueues]} />
       <TileGroup title="Records" entries={entries.filter((entry) => !entry.fetchWaitingCount)} />
     </Page>
   );

@@ -103,6 +103,10 @@
   padding-top: 0;
 }
 
+.card-body > .detail-list:last-child {
+  margin-bottom: -10px;
+}
+
 /* A table runs to the edges of its card. */
 .card-body > .table-frame {
   margin-inline: -20px;

@@ -1,5 +1,6 @@
 import type { Page } from '@rumbu/contract';
 import type { MemberRecord, MemberSummary, SearchPageQuery } from '@rumbu/contract/staff/members';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { fetchPage, mapPage } from '../database/pagination';
 import { toManagedUser } from '../staff/users';
@@ -15,8 +16,10 @@ export async function searchMembers(
   db: Database,
   query: SearchPageQuery,
 ): Promise<Page<MemberSummary>> {
-  let members = db.selectFrom('users').selectAll().where('role', '=', 'member');
-  if (query.search) members = members.where(matchesUserSearch(query.search));
+  let users = db.selectFrom('users').selectAll();
+  // OFFSET 0 is an optimisation fence: without it, the planner tests every member in page order.
+  if (query.search) users = users.where(matchesUserSearch(query.search)).offset(sql.lit(0));
+  const members = db.selectFrom(users.as('users')).selectAll().where('role', '=', 'member');
   return mapPage(await fetchPage(members, query, { table: 'users' }), toMemberSummary);
 }
 

@@ -5,12 +5,12 @@ import {
 } from '@rumbu/contract/rules/member-numbers';
 import { sql, type RawBuilder } from 'kysely';
 
-/** A condition that each word of `search` starts a word of the name in `searchNameColumn`. */
-export function matchesNameWords(searchNameColumn: string, search: string): RawBuilder<boolean> {
+/** A condition that each word of `search` starts a word of the user's name. */
+function matchesNameWords(search: string): RawBuilder<boolean> {
   const words = normalizeForSearch(search).match(/[\p{L}\p{N}]+/gu);
   if (!words) return sql`false`;
   const textQuery = words.map((word) => `${word}:*`).join(' & ');
-  return sql`to_name_vector(${sql.ref(searchNameColumn)}) @@ to_tsquery('simple', ${textQuery})`;
+  return sql`to_name_vector(users.search_name) @@ to_tsquery('simple', ${textQuery})`;
 }
 
 /** A whole phone number, or the start of a Nigerian one, in E.164. */
@@ -22,7 +22,7 @@ function readPhonePrefix(search: string): string | null {
 /** A condition on `users`. Every alternative has an index, so no search scans the table. */
 export function matchesUserSearch(search: string): RawBuilder<boolean> {
   return sql`(
-    ${matchesNameWords('users.searchName', search)}
+    ${matchesNameWords(search)}
     or starts_with(users.email, ${search.toLowerCase()})
     or starts_with(users.phone, ${readPhonePrefix(search)})
     or users.member_number = ${readTypedMemberNumber(search)}

@@ -32,10 +32,10 @@ export function indexMembers(members: LinkedMember[]): MemberIndex {
   return index;
 }
 
-function shareNameWord(firstName: string, secondName: string): boolean {
-  const splitWords = (name: string): string[] => normalizeForSearch(name).match(/\p{L}+/gu) ?? [];
-  const secondWords = splitWords(secondName);
-  return splitWords(firstName).some((word) => secondWords.includes(word));
+function shareNameWord(name: string, otherName: string): boolean {
+  const splitWords = (text: string): string[] => normalizeForSearch(text).match(/\p{L}+/gu) ?? [];
+  const otherWords = splitWords(otherName);
+  return splitWords(name).some((word) => otherWords.includes(word));
 }
 
 /** Finds the row's member. Everything that the row says about the person must agree. */

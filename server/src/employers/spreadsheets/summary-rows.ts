@@ -7,6 +7,7 @@ import type { SheetRow } from './sheet';
 import { getCellText, type Table } from './table';
 
 const TOTAL_LABEL = /^(?:(?:grand|sub)[\s-]?)?(?:totals?|sum)\b/i;
+const CURRENCY_LABEL = /^[([]?(?:₦|N|NGN|naira)[)\]]?$/i;
 const PERSON_NAME = /^[\p{L}\p{M}\s'’.,-]+$/u;
 
 function readName(table: Table, row: SheetRow): string {
@@ -27,7 +28,9 @@ function isLabelledTotal(table: Table, row: SheetRow): boolean {
   return (name ? [name, row.cells[0] ?? ''] : row.cells).some((cell) => TOTAL_LABEL.test(cell));
 }
 
-function isRepeatedHeader({ header, matches }: Table, { cells }: SheetRow): boolean {
+/** A repeated header, or a second header row that holds only the currency. */
+function isHeaderRow({ header, matches }: Table, { cells }: SheetRow): boolean {
+  if (CURRENCY_LABEL.test(cells.join(''))) return true;
   return matches.every(({ index }) => cells[index] === header.cells[index]);
 }
 
@@ -57,7 +60,7 @@ export function findSummaryRows(table: Table): Set<SheetRow> {
   const labelledRows: SheetRow[] = [];
   for (const row of table.rows) {
     if (hasIdentifier(table, row)) personRows.push(row);
-    else if (isLabelledTotal(table, row) || isRepeatedHeader(table, row)) labelledRows.push(row);
+    else if (isLabelledTotal(table, row) || isHeaderRow(table, row)) labelledRows.push(row);
   }
   return new Set([...labelledRows, ...findFooterRows(table, personRows)]);
 }
