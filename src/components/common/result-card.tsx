@@ -21,7 +21,12 @@ export function ResultCard({ headline, details, action }: ResultCardProps): Reac
   return (
     <HeadlineCard aria-live="polite">
       <Inline>
-        <Figure {...headline} size="display" tone="onGradient" style={styles.headline} />
+        <Figure
+          {...headline}
+          size={action ? 'figure' : 'display'}
+          tone="onGradient"
+          style={styles.headline}
+        />
         {action}
       </Inline>
       <View style={[styles.divider, { backgroundColor: onGradient }]} />
@@ -35,7 +40,7 @@ export function ResultCard({ headline, details, action }: ResultCardProps): Reac
 }
 
 const styles = StyleSheet.create({
-  headline: { flex: 1 },
+  headline: { flexGrow: 1, flexShrink: 1 },
   divider: { height: StyleSheet.hairlineWidth, opacity: 0.3 },
   detail: { minWidth: '45%', flexShrink: 1 },
 });

@@ -5,11 +5,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from '@/components/charts/bar-chart';
 import type { ChartPoint, ChartSeries } from '@/components/charts/chart-data';
+import { Columns } from '@/components/common/columns';
 import { HideAmountsButton } from '@/components/common/hide-amounts-button';
 import { ResultCard } from '@/components/common/result-card';
 import { Banner, Button, Card, Inline, MessageView } from '@/components/ui';
-import { SPACE } from '@/constants/tokens';
 import { useAmountMask } from '@/hooks/use-amount-mask';
+import { useIsTablet } from '@/hooks/use-is-tablet';
 import { usePreference } from '@/hooks/use-preference';
 import { hasContributions, toContributionPoint } from './contribution-points';
 
@@ -26,7 +27,7 @@ interface ContributionReportProps {
   onPageChange: (pageIndex: number) => void;
 }
 
-function describeHabit(points: readonly ChartPoint[], period: ChartPeriod): string {
+function summarizePoints(points: readonly ChartPoint[], period: ChartPeriod): string {
   const activePoints = points.filter(hasContributions);
   const [bestPoint] = [...activePoints].sort((a, b) => Number(b.total) - Number(a.total));
   if (!bestPoint) return `Nothing was paid in during these ${period}s.`;
@@ -37,6 +38,7 @@ export function ContributionReport(props: ContributionReportProps): ReactNode {
   const { accountId, isOutdated, onPageChange } = props;
   const { period, totals, pageIndex, hasEarlierPage } = props.chart;
   const [areAmountsHidden] = usePreference('areAmountsHidden');
+  const isTablet = useIsTablet();
   const maskAmounts = useAmountMask();
   const formatSum = (amounts: string[]): string => maskAmounts(formatNaira(sumAmounts(amounts)));
   const points = totals.map((total) => toContributionPoint(total, period));
@@ -55,47 +57,63 @@ export function ContributionReport(props: ContributionReportProps): ReactNode {
     );
   }
   const lastActiveIndex = points.findLastIndex(hasContributions);
+  const conclusion = (
+    <Banner tone="primary" icon="award" message={maskAmounts(summarizePoints(points, period))} />
+  );
   return (
-    <View aria-busy={isOutdated} style={[styles.report, isOutdated && styles.outdated]}>
-      <ResultCard
-        headline={{
-          label: `${points[0]?.title} to ${points.at(-1)?.title}`,
-          value: formatSum(points.map(({ total }) => total)),
-        }}
-        details={[
-          { label: 'Self contributions', value: formatSum(totals.map(({ self }) => self)) },
-          { label: 'Voluntary', value: formatSum(totals.map(({ voluntary }) => voluntary)) },
-        ]}
-        action={<HideAmountsButton />}
+    <View aria-busy={isOutdated} style={isOutdated && styles.outdated}>
+      <Columns
+        start={
+          <>
+            {' '}
+            <ResultCard
+              headline={{
+                label: `${points[0]?.title} to ${points.at(-1)?.title}`,
+                value: formatSum(points.map(({ total }) => total)),
+              }}
+              details={[
+                { label: 'Self contributions', value: formatSum(totals.map(({ self }) => self)) },
+                { label: 'Voluntary', value: formatSum(totals.map(({ voluntary }) => voluntary)) },
+              ]}
+              action={<HideAmountsButton />}
+            />
+            {isTablet && conclusion}
+          </>
+        }
+        end={
+          <>
+            {' '}
+            <Card>
+              <BarChart
+                label={`Contributions by ${period}`}
+                points={points}
+                series={CONTRIBUTION_SERIES}
+                areAmountsHidden={areAmountsHidden}
+                initialIndex={lastActiveIndex >= 0 ? lastActiveIndex : undefined}
+              />
+            </Card>
+            {hasOtherPages && (
+              <Inline justify="space-between">
+                <Button
+                  variant="grey"
+                  label={`Earlier ${period}s`}
+                  isDisabled={!hasEarlierPage}
+                  onPress={() => onPageChange(pageIndex + 1)}
+                />
+                <Button
+                  variant="grey"
+                  label={`Later ${period}s`}
+                  isDisabled={pageIndex === 0}
+                  onPress={() => onPageChange(pageIndex - 1)}
+                />
+              </Inline>
+            )}
+            {!isTablet && conclusion}
+          </>
+        }
       />
-      <Card>
-        <BarChart
-          label={`Contributions by ${period}`}
-          points={points}
-          series={CONTRIBUTION_SERIES}
-          areAmountsHidden={areAmountsHidden}
-          initialIndex={lastActiveIndex >= 0 ? lastActiveIndex : undefined}
-        />
-      </Card>
-      {hasOtherPages && (
-        <Inline justify="space-between">
-          <Button
-            variant="grey"
-            label={`Earlier ${period}s`}
-            isDisabled={!hasEarlierPage}
-            onPress={() => onPageChange(pageIndex + 1)}
-          />
-          <Button
-            variant="grey"
-            label={`Later ${period}s`}
-            isDisabled={pageIndex === 0}
-            onPress={() => onPageChange(pageIndex - 1)}
-          />
-        </Inline>
-      )}
-      <Banner tone="primary" icon="award" message={maskAmounts(describeHabit(points, period))} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ report: { gap: SPACE[4] }, outdated: { opacity: 0.5 } });
+const styles = StyleSheet.create({ outdated: { opacity: 0.5 } });

@@ -2,11 +2,11 @@ import type { Account } from '@rumbu/contract/api/accounts';
 import type { ContributionChartQuery } from '@rumbu/contract/api/reports';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
+import { AccountField } from '@/components/common/account-field';
 import { QueryView } from '@/components/common/query-view';
 import { ChipGroup } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createContributionChartQuery } from '@/services/reports';
-import { AccountField } from './account-field';
 import { ContributionReport } from './contribution-report';
 import { NoAccountView } from './no-account-view';
 

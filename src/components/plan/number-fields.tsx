@@ -1,7 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Inline, Text, TextField, type TextFieldProps } from '@/components/ui';
-import { SPACE } from '@/constants/tokens';
+import { SPACE, TEXT_STYLES } from '@/constants/tokens';
 
 const MIN_FIELD_WIDTH = 140;
 
@@ -23,7 +23,7 @@ function UnitField({ unit, ...props }: TextFieldProps & { unit: string }): React
       {unit}
     </Text>
   );
-  return <TextField selectTextOnFocus trailing={unitLabel} {...props} />;
+  return <TextField selectTextOnFocus trailing={unitLabel} style={styles.input} {...props} />;
 }
 
 export function AgeField(props: TextFieldProps): ReactNode {
@@ -37,5 +37,6 @@ export function PercentField(props: TextFieldProps): ReactNode {
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start', gap: SPACE[3] },
   field: { flexGrow: 1, flexShrink: 1 },
+  input: { fontSize: TEXT_STYLES.section.fontSize, fontWeight: TEXT_STYLES.section.fontWeight },
   unit: { paddingRight: SPACE[3] },
 });

@@ -8,9 +8,9 @@ import {
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
+import { AccountField } from '@/components/common/account-field';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { AccountField } from '@/components/plan/account-field';
 import { Button, CalendarField, ErrorBanner, Section, SelectField, Text } from '@/components/ui';
 import { useDevice } from '@/contexts/device';
 import { useScreenQuery } from '@/hooks/use-screen-query';

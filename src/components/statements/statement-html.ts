@@ -7,7 +7,7 @@ import type { Detail } from '@/components/ui';
 import { formatPeriod, listSummaryFigures } from './statement-figures';
 import { STATEMENT_STYLES } from './statement-styles';
 
-const FIRST_PAGE_ROW_COUNT = 22;
+const FIRST_PAGE_ROW_COUNT = 20;
 const LATER_PAGE_ROW_COUNT = 34;
 
 const MARK_SVG = `<svg width="36" height="36" viewBox="-8 -8 64 64">
@@ -49,6 +49,7 @@ function renderOverview(statement: Statement): string {
     <p class="notes">
       Growth comes from changes in the unit price and can be negative. Fees are paid on top of
       contributions and are not in these figures; they came to ${formatNaira(statement.fees)}.
+      A move to another administrator shows as equal money out and money in.
       Dates are in ${escapeHtml(statement.timeZone)} time.
     </p>`;
 }
@@ -89,7 +90,7 @@ export function renderStatementHtml(statement: Statement): string {
   const pages = splitIntoPages(statement.rows).map(
     (rows, pageIndex, { length: pageCount }) => `<section class="page">
       <header>
-        <span class="brand">${MARK_SVG}Rumbu</span>
+        <span class="brand">${MARK_SVG}rumbu</span>
         <div><h1>Pension statement</h1><p>${escapeHtml(memberNumber ?? '')} · ${period}</p></div>
       </header>
       ${pageIndex === 0 ? renderOverview(statement) : ''}

@@ -5,14 +5,19 @@ import { SelectField } from '@/components/ui';
 
 interface AccountFieldProps extends FieldBinding<string> {
   accounts: readonly Account[];
+  label?: string;
 }
 
 /** Chooses between the member's and their children's accounts. Renders nothing for one account. */
-export function AccountField({ accounts, ...binding }: AccountFieldProps): ReactNode {
+export function AccountField({
+  accounts,
+  label = 'Account',
+  ...binding
+}: AccountFieldProps): ReactNode {
   if (accounts.length < 2) return null;
   const options = accounts.map((account) => ({
     value: account.id,
     label: getAccountLabel(account),
   }));
-  return <SelectField {...binding} label="Account" icon="user" options={options} />;
+  return <SelectField {...binding} label={label} icon="user" options={options} />;
 }
