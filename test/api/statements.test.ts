@@ -5,6 +5,7 @@ import { createPfa, publishTodaysPrice } from '../../dev/factories/pfas';
 import { createMember } from '../../dev/factories/users';
 import { runInTransaction } from '../../server/src/dependencies';
 import { getAccount } from '../../server/src/ledger/accounts';
+import { correctPrice } from '../../server/src/ledger/price-corrections';
 import { reverseTransaction } from '../../server/src/ledger/reversals';
 import { postPfaTransfer } from '../../server/src/ledger/transfers';
 import { postWithdrawal } from '../../server/src/ledger/withdrawals';
@@ -103,6 +104,21 @@ test('a period before a transfer keeps the earlier PFA and its price', async ({ 
   expect(await fetchStatement(stack, member, JANUARY)).toMatchObject({
     pfaName: pfa.name,
     closingValue: '10000.00',
+  });
+});
+
+test('a price correction applies from the date of the purchase', async ({ stack }) => {
+  const { member, contribution } = await createSaver(stack);
+  const { priceId } = await stack.db
+    .selectFrom('transactions')
+    .select('priceId')
+    .where('id', '=', contribution.id)
+    .executeTakeFirstOrThrow();
+  await runInTransaction(stack.dependencies, (scope) => correctPrice(scope, priceId, '1.6000'));
+  expect(await fetchStatement(stack, member, FEBRUARY)).toMatchObject({
+    openingValue: '10000.00',
+    growth: '5625.00', // 6,250 × 0.9
+    closingValue: '15625.00',
   });
 });
 
