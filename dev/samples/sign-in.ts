@@ -2,7 +2,7 @@ import { createMember, createSampleUser } from '../factories/users';
 import type { Sample } from '../seed';
 
 const WITHOUT_PIN = { email: 'first@example.com', fullName: 'Ngozi Obi' };
-const INVITED = { email: 'invited@example.com', fullName: 'Sani Abubakar' };
+const INVITED = { email: 'activate@example.com', fullName: 'Sani Abubakar' };
 
 export const sample: Sample = {
   logins: [
