@@ -1,3 +1,5 @@
+import { employeesApi } from '@rumbu/contract/staff/employees';
+import { createEmployerUser } from '../../dev/factories/employers';
 import { publishTodaysPrice } from '../../dev/factories/pfas';
 import { createMember, createSampleUser } from '../../dev/factories/users';
 import { createPensioner } from '../../dev/factories/withdrawals';
@@ -54,6 +56,17 @@ test("a pensioner's Home leads with what they can withdraw", async ({ page, stac
   await expect(page.getByRole('group').first()).toHaveAccessibleName(
     'You can withdraw: ₦50,000.00',
   );
+});
+
+test("Home leads to an employer's invitation", async ({ page, stack }) => {
+  const member = await createMember(stack.dependencies);
+  const employer = await createEmployerUser(stack.dependencies);
+  await stack.createClient(employer)(employeesApi.inviteEmployee, {
+    body: { fullName: member.fullName, email: member.email },
+  });
+  await signIn(page, stack, member);
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByRole('heading', { name: 'Employers', exact: true })).toBeVisible();
 });
 
 const FAILURES = [

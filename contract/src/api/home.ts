@@ -16,6 +16,7 @@ export const homeSchema = z.object({
   bankAccountStatus: kycStatusSchema,
   unreadCount: z.number(),
   pendingPaymentCount: z.number(),
+  hasEmployerInvitation: z.boolean(),
   /** Null for a contributor. */
   pensionerSummary: pensionerSummarySchema.nullable(),
 });

@@ -26,6 +26,9 @@ const selectHome = definePreparedStatement<
      (
        select count(*) from payments where user_id = users.id and status in ('awaitingCard', 'processing')
      ) as pending_payment_count,
+     exists (
+       select from employees where email = users.email and link_id is null and not is_declined
+     ) as has_employer_invitation,
      users.retired_at is not null as is_retired,
      case when account.id is not null then json_build_object(
        'id', account.id,

@@ -1,7 +1,9 @@
 import type { Home } from '@rumbu/contract/api/home';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Columns } from '@/components/common/columns';
 import { HomeChartCard } from '@/components/plan/home-chart-card';
+import { Banner } from '@/components/ui';
 import { PensionerSummary } from '@/components/withdrawals/pensioner-summary';
 import { UnresolvedWithdrawalBanner } from '@/components/withdrawals/unresolved-withdrawal-banner';
 import { ChildrenSummary } from './children-summary';
@@ -40,6 +42,13 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
       <VerificationBanners home={home} />
       <UnresolvedWithdrawalBanner />
       <PendingPaymentsNotice count={home.pendingPaymentCount} />
+      {home.hasEmployerInvitation && (
+        <Banner
+          icon="users"
+          message="An employer asks to pay into your pension."
+          action={{ label: 'Review', onPress: () => router.push('/employers') }}
+        />
+      )}
       <Columns
         start={
           <>

@@ -41,7 +41,7 @@ export const NOTIFICATION_SUBJECTS: Record<NotificationSubject, SubjectDefinitio
     getRecordHref: (childId) => ({ pathname: '/child', params: { childId } }),
   },
   referral: { icon: 'gift', tone: 'success', href: '/referrals' },
-  employer: { icon: 'briefcase', tone: 'info', href: '/profile' },
+  employer: { icon: 'users', tone: 'info', href: '/employers' },
   security: { icon: 'shield', tone: 'danger', href: '/devices' },
   profile: { icon: 'user', tone: 'info', href: '/profile' },
   closure: { icon: 'user-x', tone: 'neutral', href: '/close-account' },

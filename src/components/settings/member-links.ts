@@ -12,6 +12,13 @@ export const SAVING_LINKS: SectionLink[] = [
     href: '/children',
   },
   {
+    title: 'Employers',
+    subtitle: 'Choose who can pay in for you',
+    icon: 'users',
+    tone: 'info',
+    href: '/employers',
+  },
+  {
     title: 'Referrals',
     subtitle: 'Invite your friends',
     icon: 'gift',
