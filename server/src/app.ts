@@ -10,8 +10,7 @@ import { features } from './features';
 import { registerAccessControl } from './http/access';
 import { handleError } from './http/error-handler';
 import { registerOfficeFiles } from './http/office-files';
-
-const DEFAULT_BODY_LIMIT = 64 * 1024;
+import { MAX_BODY_BYTES, registerRequestLimits, REQUEST_TIMEOUT_MS } from './http/request-limits';
 
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const { settings } = dependencies;
@@ -20,7 +19,8 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
     loggerInstance: logger,
     // Fastify's own request lines hold the URL, whose query can be personal data.
     logController: new LogController({ disableRequestLogging: true }),
-    bodyLimit: DEFAULT_BODY_LIMIT,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     frameworkErrors: handleError,
   });
@@ -66,6 +66,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
     done();
   });
   registerAccessControl(app, dependencies);
+  await registerRequestLimits(app, settings);
 
   for (const registerRoutes of features.flatMap((feature) => feature.routes ?? [])) {
     registerRoutes(app, dependencies);
