@@ -1,3 +1,4 @@
+import { createChild } from '../../dev/factories/children';
 import { createSampleUser } from '../../dev/factories/users';
 import { TEST_CARDS } from '../../dev/stand-ins/gateway/cards';
 import { createPayer, createPayerWithCard } from '../support/payer';
@@ -69,6 +70,16 @@ test('a payment with a new card appears in Transactions', async ({ page, stack }
   await pressButton(page, 'Done');
   await openTab(page, 'Transactions');
   await expect(getContributionRows(page)).toHaveText([/₦10,000\.00.*Visa •••• 4242/]);
+});
+
+test("the result of a child's payment names the child", async ({ page, stack }) => {
+  const payer = await createPayerWithCard(stack);
+  await createChild(stack, payer);
+  await openForm(page, stack, payer);
+  await pressButton(page, 'Pay into: My pension');
+  await page.getByRole('radio', { name: 'Obi Okafor' }).click();
+  await sendPayment(page);
+  await expect(getDetail(page, 'For: Obi Okafor')).toBeVisible();
 });
 
 test('a card saved with consent is listed and can be removed', async ({ page, stack }) => {

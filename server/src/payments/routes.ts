@@ -1,6 +1,7 @@
 import { paymentsApi, type Payment } from '@rumbu/contract/api/payments';
 import type { FastifyInstance } from 'fastify';
 import { runInTransaction, type Dependencies } from '../dependencies';
+import { GatewayUnavailableError } from '../gateway/gateway';
 import { registerRoute } from '../http/route';
 import { listCards, removeCard } from './cards';
 import { createPayment } from './create-payment';
@@ -36,7 +37,10 @@ export function registerPaymentRoutes(app: FastifyInstance, dependencies: Depend
 
   registerRoute(app, paymentsApi.cancelPayment, async ({ actor, params }) => {
     const payment = await getOwnedPayment(db, actor.userId, params.paymentId);
-    return toPayment(await cancelPayment(dependencies, payment));
+    const result = await cancelPayment(dependencies, payment);
+    // A busy gateway refuses the cancellation, which the app must then repeat.
+    if (result.status === 'awaitingCard') throw new GatewayUnavailableError();
+    return toPayment(result);
   });
 
   registerRoute(app, paymentsApi.listCards, async ({ actor }) => ({

@@ -11,7 +11,7 @@ import { syncPayment } from './settlement';
 import { recordFailure } from './transitions';
 
 function isStuckAt(now: Date): RawBuilder<boolean> {
-  return sql`payments.status = 'processing' and (
+  return sql`payments.status in ('awaitingCard', 'processing') and (
     payments.hold_reason is not null or payments.created_at <= ${subMinutes(now, STUCK_AFTER_MINUTES)}
   )`;
 }
@@ -46,7 +46,7 @@ export async function closeStuckPayment(
   reason: string,
 ): Promise<void> {
   const payment = await syncPayment(dependencies, await getPayment(dependencies.db, paymentId));
-  const isUndecided = payment.status === 'processing';
+  const isUndecided = payment.status === 'awaitingCard' || payment.status === 'processing';
   if (isUndecided && payment.holdReason) {
     const message = 'The card was charged. Refund it at the gateway, which closes this payment.';
     throw new RefusalError('refund_required', message);

@@ -16,6 +16,8 @@ import {
 } from '@/components/ui';
 import { queryClient } from '@/config/query-client';
 import type { PaymentFlow } from '@/hooks/use-payment-flow';
+import { useScreenQuery } from '@/hooks/use-screen-query';
+import { accountsQuery } from '@/services/accounts';
 import { createPaymentQuery } from '@/services/payments';
 import { toQuoteDetails } from './fee-summary';
 
@@ -79,6 +81,8 @@ function RetryButtons({ payment, flow }: { payment: Payment; flow: PaymentFlow }
 export function PaymentResultScreen(props: PaymentResultActions & { payment: Payment }): ReactNode {
   const { payment, flow, finishLabel, onFinish } = props;
   const { status, transactionId } = payment;
+  const accounts = useScreenQuery(accountsQuery).data?.accounts;
+  const childName = accounts?.find(({ id }) => id === payment.accountId)?.childName;
   // A schedule retries its own charge.
   const canRetry = status === 'failed' && !payment.scheduleId;
   const finishButtons = (
@@ -107,6 +111,7 @@ export function PaymentResultScreen(props: PaymentResultActions & { payment: Pay
       <Card>
         <DetailList
           details={[
+            { label: 'For', value: childName },
             { label: 'Type', value: TRANSACTION_KIND_LABELS[payment.type] },
             { label: 'Card', value: payment.cardReference },
             { label: 'Date', value: formatDateTime(payment.createdAt) },

@@ -3,6 +3,7 @@ import type { Payment } from '@rumbu/contract/api/payments';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
+import { useAmountMask } from '@/hooks/use-amount-mask';
 import { useInvalidateOnChange } from '@/hooks/use-invalidate-on-change';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { pendingPaymentsQuery } from '@/services/payments';
@@ -10,13 +11,14 @@ import { pendingPaymentsQuery } from '@/services/payments';
 const POLL_INTERVAL_MS = 15_000;
 
 function PendingPaymentBanner({ payment }: { payment: Payment }): ReactNode {
+  const maskAmounts = useAmountMask();
   const isProcessing = payment.status === 'processing';
   const progress = isProcessing ? 'being confirmed' : 'not finished';
   return (
     <Banner
       icon="clock"
       tone={isProcessing ? 'info' : 'warning'}
-      message={`Your payment of ${formatNaira(payment.total)} is ${progress}.`}
+      message={maskAmounts(`Your payment of ${formatNaira(payment.total)} is ${progress}.`)}
       action={{
         label: 'View',
         onPress: () => router.push({ pathname: '/payment', params: { paymentId: payment.id } }),

@@ -34,8 +34,8 @@ export function ScheduleForm(props: ScheduleFormProps): ReactNode {
   const { form, flow, nextRunDate, finishPayment } = useScheduleForm(props);
   const { amount, frequency, cardId, prepaidRunDate } = form.values;
   const isPrepaid = prepaidRunDate !== undefined;
-  const nextRunText =
-    schedule?.state === 'paused' ? 'After you resume' : nextRunDate && formatDate(nextRunDate);
+  const isPaused = schedule?.state === 'paused';
+  const nextRunText = isPaused ? 'After you resume' : nextRunDate && formatDate(nextRunDate);
 
   const footer =
     cardId === null ? (
@@ -43,7 +43,11 @@ export function ScheduleForm(props: ScheduleFormProps): ReactNode {
     ) : (
       <>
         <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-        <ScheduleTerms amountText={amount} frequency={frequency} />
+        <ScheduleTerms
+          amountText={amount}
+          frequency={frequency}
+          isChargedToday={!isPaused && nextRunDate === today}
+        />
         <Button
           label={schedule ? 'Save changes' : 'Start schedule'}
           size="large"

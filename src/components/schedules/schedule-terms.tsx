@@ -6,15 +6,21 @@ import { Text } from '@/components/ui';
 interface ScheduleTermsProps {
   amountText: string;
   frequency: ScheduleFrequency;
+  isChargedToday: boolean;
 }
 
 /** What the member agrees to, shown beside the button that confirms it. */
-export function ScheduleTerms({ amountText, frequency }: ScheduleTermsProps): ReactNode {
+export function ScheduleTerms({
+  amountText,
+  frequency,
+  isChargedToday,
+}: ScheduleTermsProps): ReactNode {
   const quote = quoteTypedAmount(amountText);
   if (!quote) return null;
   return (
     <Text variant="caption" tone="muted" align="center">
-      {formatNaira(quote.total)} {frequency}, including a fee of {formatNaira(quote.fee)}
+      {formatNaira(quote.total)} {frequency}, including a fee of {formatNaira(quote.fee)}.
+      {isChargedToday && '\nYour card will be charged today.'}
     </Text>
   );
 }
