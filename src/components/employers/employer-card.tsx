@@ -14,7 +14,7 @@ const LINK_TERMS: { icon: IconName; title: string; detail: string }[] = [
     icon: 'eye',
     title: 'They can see',
     detail:
-      'Your contact details, date of birth, ID number and KYC photos, and each withdrawal or transfer that you ask for, with its amount or reason.',
+      'Your contact details, date of birth, ID number and KYC photos. Each withdrawal, with its amount and bank, and each transfer, with its reason.',
   },
   {
     icon: 'check-square',
@@ -24,7 +24,7 @@ const LINK_TERMS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'eye-off',
     title: 'They cannot see',
-    detail: "Your balance, your own contributions, your bank account or your children's accounts.",
+    detail: "Your balance, your own contributions, your full bank account number or your children's accounts.",
   },
 ];
 
