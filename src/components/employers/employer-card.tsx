@@ -24,7 +24,8 @@ const LINK_TERMS: { icon: IconName; title: string; detail: string }[] = [
   {
     icon: 'eye-off',
     title: 'They cannot see',
-    detail: "Your balance, your own contributions, your full bank account number or your children's accounts.",
+    detail:
+      "Your balance, your own contributions, your full bank account number or your children's accounts.",
   },
 ];
 
