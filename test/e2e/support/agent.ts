@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { getSampleFilePath } from '../../../dev/factories/documents';
-import { SAMPLE_BANK } from '../../../dev/factories/kyc';
 import { createAgentScenario } from '../../support/agents';
 import type { TestStack } from '../../support/stack';
 import { signIn, unlockApp } from './auth';
 import { expect } from './fixtures';
+import { fillBankAccount, selectOption } from './kyc';
 import { openTab } from './member';
 
 export function pressButton(page: Page, name: string | RegExp) {
@@ -74,15 +74,9 @@ export async function registerNewMember(page: Page, email: string) {
   await pressButton(page, 'Continue');
   await pickPhoto(page, 'Selfie', 'selfie.jpg');
   await pressButton(page, 'Continue');
-  await pressButton(page, /^Bank/);
-  await page.getByRole('radio', { name: SAMPLE_BANK.name }).click();
-  await page.getByRole('textbox', { name: 'Account number' }).fill('0123456789');
+  await fillBankAccount(page);
   await page.getByRole('textbox', { name: 'Name on the account' }).fill('Hauwa Garba');
-  await pressButton(page, /^Pension fund administrator/);
-  await page
-    .getByRole('radio', { name: /Pensions$/ })
-    .first()
-    .click();
+  await selectOption(page, 'Pension fund administrator', 'Pensions');
   await page.getByRole('checkbox', { name: 'The member agrees' }).click();
   await pressButton(page, 'Register member');
 }
