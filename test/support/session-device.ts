@@ -11,7 +11,7 @@ import type { TestStack } from './stack';
 const BIOMETRIC_KEY = 'biometric';
 
 /** A phone that runs the app's session logic against `stack`. Each `launchApp` is a restart. */
-function createSessionDevice(stack: TestStack) {
+export function createSessionDevice(stack: TestStack) {
   const storage = createMemoryStorage();
   const secretValues = new Map<string, string>();
   const secrets: SecretStore = {
