@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { ApiError } from '@rumbu/contract';
+import { ApiError, UserFacingError } from '@rumbu/contract';
 import type { EndpointQuery } from '@rumbu/contract/react/queries';
-import { invalidateServerData } from '@/config/query-client';
+import { invalidateServerData, queryClient } from '@/config/query-client';
 import type { FileStore } from '@/device/types';
 import { UnreadableFileError, type LocalDocument } from '@/offline/uploads';
 import { createStore } from '@/utils/store';
+import { createChildQuery } from './children';
 import { sendDocument } from './documents';
+
+const PERMANENT_REFUSAL_CODES = ['unsupported_file_type', 'too_many_documents'];
 
 export interface UploadAttempt {
   isRunning: boolean;
@@ -22,6 +25,10 @@ function updateAttempt(childId: string, changes: UploadAttempt): void {
   uploadAttemptsStore.setValue({ ...attempts, [childId]: { ...attempts[childId], ...changes } });
 }
 
+function isUploadRunning(childId: string): boolean {
+  return uploadAttemptsStore.getValue()[childId]?.isRunning ?? false;
+}
+
 function getStorageKey(childId: string): string {
   return `rumbu.certificateUpload.v1.${childId}`;
 }
@@ -36,8 +43,8 @@ export function createUnsentCertificateQuery(childId: string): EndpointQuery<Loc
 }
 
 function isFileUnusable(error: unknown): boolean {
-  const isWrongType = error instanceof ApiError && error.code === 'unsupported_file_type';
-  return isWrongType || error instanceof UnreadableFileError;
+  if (error instanceof ApiError) return PERMANENT_REFUSAL_CODES.includes(error.code);
+  return error instanceof UnreadableFileError;
 }
 
 async function sendCertificate(files: FileStore, childId: string): Promise<void> {
@@ -60,10 +67,12 @@ async function sendCertificate(files: FileStore, childId: string): Promise<void>
 
 /** Never rejects: `uploadAttemptsStore` holds the outcome. */
 export async function resumeCertificateUpload(files: FileStore, childId: string): Promise<void> {
-  if (uploadAttemptsStore.getValue()[childId]?.isRunning) return;
+  if (isUploadRunning(childId)) return;
   updateAttempt(childId, { isRunning: true, error: undefined });
   try {
     await sendCertificate(files, childId);
+    // Invalidation does not restart a first fetch, whose reply can predate the upload.
+    await queryClient.cancelQueries({ queryKey: createChildQuery(childId).queryKey });
     await invalidateServerData();
     updateAttempt(childId, { isRunning: false, fraction: undefined });
   } catch (error) {
@@ -78,8 +87,11 @@ export async function startCertificateUpload(
   childId: string,
   certificate: LocalDocument,
 ): Promise<void> {
+  if (isUploadRunning(childId))
+    throw new UserFacingError('A certificate for this child is still being sent.');
   const previous = await loadUnsentCertificate(childId);
   await AsyncStorage.setItem(getStorageKey(childId), JSON.stringify({ ...certificate, childId }));
   if (previous && previous.id !== certificate.id) await files.deleteFile(previous.fileName);
+  updateAttempt(childId, { isRunning: false, fraction: 0 });
   void resumeCertificateUpload(files, childId);
 }

@@ -82,7 +82,7 @@ export function ChildDocuments({ child }: { child: Child }): ReactNode {
           ))}
         </Card>
       )}
-      {(needsFile || isAdding) && (
+      {(needsFile || (canAdd && isAdding)) && (
         <PhotoField
           kind="birthCert"
           recoveryKey={child.id}

@@ -29,7 +29,7 @@ function HandoverForm({ child }: { child: Child }): ReactNode {
       <TextField
         {...form.bindField('memberNumber')}
         label="Their member number"
-        help="It is at the top of More in their app."
+        help="It is on their Profile in the app."
         icon="hash"
         autoCapitalize="characters"
         autoComplete="off"

@@ -4,7 +4,7 @@ import { CORNER, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 
 // Leaves room for the buttons below it on a small phone.
-const WINDOW_HEIGHT_FRACTION = 0.34;
+const WINDOW_HEIGHT_FRACTION = 0.42;
 
 /** The box that holds the viewfinder, a photo or a hint. */
 export function DocumentFrame({

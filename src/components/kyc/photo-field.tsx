@@ -20,6 +20,7 @@ import {
 import { useDevice } from '@/contexts/device';
 import { useDocumentImport } from '@/hooks/use-document-import';
 import type { LocalDocument } from '@/offline/uploads';
+import { isPdfDocument } from '@/services/local-documents';
 import { pickFile, pickPhoto } from '@/services/pickers';
 
 const HINTS: Record<DocumentKind, { icon: IconName; text: string }> = {
@@ -93,7 +94,7 @@ export function PhotoField({
         )}
         <Inline>
           <Button
-            label={value ? 'Retake' : 'Take photo'}
+            label={value && !isPdfDocument(value) ? 'Retake' : 'Take photo'}
             icon="camera"
             variant="outline"
             onPress={() => setIsCameraOpen(true)}
