@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { NoticeHost } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { useDevice } from '@/contexts/device';
 import { useSession } from '@/contexts/session';
@@ -50,6 +51,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
       >
         {/* Dialogs render in this host, under the cover. */}
         <Portal.Host>{lockReason !== 'launch' && children}</Portal.Host>
+        <NoticeHost />
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

@@ -4,7 +4,6 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { NoticeHost } from '@/components/ui';
 import { queryClient } from '@/config/query-client';
 import { AppearanceProvider, usePalette } from '@/contexts/appearance';
 import { loadPreferences } from '@/services/preferences';
@@ -34,7 +33,6 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
     <QueryClientProvider client={queryClient}>
       <AppearanceProvider>
         <WindowFrame>{children}</WindowFrame>
-        <NoticeHost />
       </AppearanceProvider>
     </QueryClientProvider>
   );
