@@ -26,6 +26,8 @@ export interface StackOptions {
   /** A port that is left out is a free one. */
   ports?: Partial<Record<'api' | 'mail' | 'scanner' | 'gateway', number>>;
   logDestination?: DestinationStream;
+  /** Runs before the server is ready, while it still accepts hooks. */
+  addHooks?: (app: FastifyInstance) => void;
 }
 
 /** The real server, connected to stand-ins for its outside services. It runs no worker. */
@@ -88,6 +90,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
   const dependencies = createDependencies(settings, clock, logger);
   const app = await buildApp(dependencies);
   const network = addNetworkFaults(app);
+  options.addHooks?.(app);
   await app.ready();
   httpServer.on('request', app.routing);
 

@@ -15,6 +15,8 @@ export interface MailStandIn {
   messages: ReceivedMail[];
   /** While true, every message is refused with a temporary error. */
   isDown: boolean;
+  /** Addresses that are refused as unknown, in a reply that names them. */
+  unknownRecipients: Set<string>;
   stop(): void;
 }
 
@@ -28,6 +30,10 @@ export async function startMailStandIn(port = 0): Promise<MailStandIn> {
     onMailFrom(_address, _session, done) {
       const outage = Object.assign(new Error('Service unavailable'), { responseCode: 451 });
       done(standIn.isDown ? outage : null);
+    },
+    onRcptTo({ address }, _session, done) {
+      const refusal = Object.assign(new Error(`<${address}>: User unknown`), { responseCode: 550 });
+      done(standIn.unknownRecipients.has(address) ? refusal : null);
     },
     async onData(stream, session, done) {
       const { subject = '', text = '' } = await PostalMime.parse(await readBuffer(stream));
@@ -43,6 +49,7 @@ export async function startMailStandIn(port = 0): Promise<MailStandIn> {
     port: await startListening(smtpServer.server, port),
     messages: [],
     isDown: false,
+    unknownRecipients: new Set(),
     stop: () => smtpServer.close(),
   };
   return standIn;

@@ -8,9 +8,12 @@ export interface LoggedError {
   stack: string;
 }
 
-/** Drivers quote the offending value in their messages, and mail servers name the recipient. */
+/**
+ * Drivers quote the offending value in their messages, and mail servers name the recipient.
+ * A value can itself hold quotes, so everything from the first quote to the last is removed.
+ */
 function redactValues(message: string): string {
-  return message.replace(/"[^"]*"|\S+@\S+|\d{6,}/g, '[redacted]');
+  return message.replace(/".*"|\S+@\S+|\d{6,}/gs, '[redacted]');
 }
 
 /** Keeps only the parts of `error` that cannot hold a secret or personal data. */

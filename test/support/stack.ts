@@ -4,6 +4,12 @@ import { createClient } from '../../dev/factories/clients';
 import { startStack } from '../../dev/stack';
 import { createRunnerOptions, listSweeps } from '../../server/src/jobs/worker';
 import { createScratchDatabase } from './database';
+import {
+  assertLogsArePrivate,
+  recordStoredValues,
+  recordTrafficValues,
+  type SensitiveValues,
+} from './log-privacy';
 
 export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
 
@@ -11,10 +17,12 @@ export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
 export async function startTestStack(environment: Record<string, string> = {}) {
   const database = await createScratchDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const logLines: string[] = [];
+  const sensitiveValues: SensitiveValues = new Map();
   const stack = await startStack({
     databaseUrl: database.url,
     environment,
     logDestination: { write: (line) => logLines.push(line) },
+    addHooks: (app) => recordTrafficValues(sensitiveValues, app),
   });
   const { dependencies } = stack;
 
@@ -40,9 +48,15 @@ export async function startTestStack(environment: Record<string, string> = {}) {
       await runJobs();
     },
     listMailTo: (email: string) => stack.mail.messages.filter((message) => message.to === email),
+    /** Rejects if `logLines` holds a secret or personal value that this stack handled. */
     async stop() {
-      await stack.stop();
-      await database.drop();
+      try {
+        if (logLines.length > 0) await recordStoredValues(sensitiveValues, stack);
+      } finally {
+        await stack.stop();
+        await database.drop();
+      }
+      assertLogsArePrivate(logLines, sensitiveValues);
     },
   };
 }
