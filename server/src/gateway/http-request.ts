@@ -4,7 +4,7 @@ import { text as readText } from 'node:stream/consumers';
 
 /**
  * Sends one request over a kept-alive connection and follows no redirect. It uses `node:http`
- * because `fetch` costs more CPU per request, which limits a sweep of thousands of charges.
+ * because `fetch` costs more CPU per request.
  */
 export async function sendHttpRequest(
   url: string,

@@ -1,6 +1,7 @@
 import { newPaymentSchema, type NewPayment } from '@rumbu/contract/api/payments';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
+import { AccountField } from '@/components/common/account-field';
 import { DiscardGuard } from '@/components/common/discard-guard';
 import { Screen } from '@/components/common/screen';
 import { CheckboxField, Section } from '@/components/ui';
@@ -8,7 +9,7 @@ import { usePaymentFlow, type PaymentFlow } from '@/hooks/use-payment-flow';
 import { goBack } from '@/utils/navigation';
 import { ContributionFields } from './contribution-fields';
 import { FeeSummary } from './fee-summary';
-import { AccountField, CardField } from './funding-fields';
+import { CardField } from './card-field';
 import { FundingGate, type FundingOptions } from './funding-gate';
 import { PayButton } from './pay-button';
 import { PaymentFlowView } from './payment-flow-view';
@@ -47,7 +48,7 @@ function AddFundForm({
       footer={<PayButton amountText={amount} flow={flow} onSubmit={form.submitForm} />}
     >
       {isVisible && <PendingPaymentsBanner />}
-      <AccountField accounts={accounts} {...form.bindField('accountId')} />
+      <AccountField label="Pay into" accounts={accounts} {...form.bindField('accountId')} />
       <ContributionFields type={form.bindField('type')} amount={form.bindField('amount')} />
       <Section title="Pay with">
         <CardField cards={cards} {...form.bindField('cardId')} />

@@ -1,11 +1,12 @@
 import { formatDate, SCHEDULE_FREQUENCIES } from '@rumbu/contract';
 import { FREQUENCY_LABELS, getLatestStartDate } from '@rumbu/contract/api/schedules';
 import type { ReactNode } from 'react';
+import { AccountField } from '@/components/common/account-field';
 import { DiscardGuard } from '@/components/common/discard-guard';
 import { Screen } from '@/components/common/screen';
 import { ContributionFields } from '@/components/payments/contribution-fields';
 import { FeeSummary } from '@/components/payments/fee-summary';
-import { AccountField, CardField } from '@/components/payments/funding-fields';
+import { CardField } from '@/components/payments/card-field';
 import type { FundingOptions } from '@/components/payments/funding-gate';
 import { PayButton } from '@/components/payments/pay-button';
 import { PaymentFlowView } from '@/components/payments/payment-flow-view';
@@ -70,7 +71,7 @@ export function ScheduleForm(props: ScheduleFormProps): ReactNode {
         {cardId === null && (
           <Banner message="With a new card, you pay the first instalment now. We save the card to pay the rest." />
         )}
-        <AccountField accounts={accounts} {...form.bindField('accountId')} />
+        <AccountField label="Pay into" accounts={accounts} {...form.bindField('accountId')} />
         <ContributionFields type={form.bindField('type')} amount={form.bindField('amount')} />
         <FieldFrame label="How often">
           <SegmentedControl

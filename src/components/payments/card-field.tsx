@@ -1,21 +1,7 @@
-import { getAccountLabel, type Account } from '@rumbu/contract/api/accounts';
 import { formatCardReference, type SavedCard } from '@rumbu/contract/api/payments';
 import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
-import { Card, RadioRow, SelectField } from '@/components/ui';
-
-/** Renders nothing for a member who has only their own account. */
-export function AccountField({
-  accounts,
-  ...field
-}: FieldBinding<string> & { accounts: Account[] }): ReactNode {
-  if (accounts.length < 2) return null;
-  const options = accounts.map((account) => ({
-    value: account.id,
-    label: getAccountLabel(account),
-  }));
-  return <SelectField label="Pay into" icon="user" options={options} {...field} />;
-}
+import { Card, RadioRow } from '@/components/ui';
 
 /** Its value is a saved card's id, or null for a new card. */
 export function CardField({
