@@ -1,0 +1,262 @@
+import {
+  byButton,
+  byHeading,
+  byRadio,
+  byTab,
+  byTextbox,
+  defineScreens,
+  type Locate,
+} from '../screen';
+
+const UNFUNDED_EMAIL = 'fund@example.com';
+const UNVERIFIED_EMAIL = 'kyc.new@example.com';
+
+/** The More tab, then each named button. */
+function listMoreTaps(...buttonNames: (string | RegExp)[]): Locate[] {
+  return [byTab('More'), ...buttonNames.map(byButton)];
+}
+
+function defineMemberScreens(email: string, screens: Parameters<typeof defineScreens>[2]) {
+  return defineScreens('member', { client: 'app', email }, screens);
+}
+
+export const MEMBER_SCREENS = [
+  ...defineMemberScreens('ada@example.com', {
+    home: {
+      route: 'home',
+      taps: [],
+      marker: byButton(/^Profile$/),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+    transactions: {
+      route: 'transactions',
+      taps: [byTab('Transactions')],
+      marker: byHeading('Transactions'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+    receipt: {
+      route: 'receipt',
+      taps: [byTab('Transactions'), byButton('Self contribution')],
+      marker: byHeading('Receipt'),
+      hasErrorState: true,
+    },
+    'add-fund': {
+      route: 'add-fund',
+      taps: [byTab('Add Fund')],
+      marker: byHeading('Add Fund'),
+      emptyEmail: UNVERIFIED_EMAIL,
+      hasErrorState: true,
+    },
+    chart: {
+      route: 'plan',
+      taps: [byTab('Plan')],
+      marker: byHeading('Plan'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+    projection: {
+      route: 'plan',
+      taps: [byTab('Plan'), byRadio('Projection')],
+      marker: byTextbox(/age/i),
+    },
+    income: {
+      route: 'plan',
+      taps: [byTab('Plan'), byRadio('Income')],
+      marker: (page) => page.getByRole('radio', { name: 'Income', checked: true }),
+    },
+    more: { route: 'more', taps: listMoreTaps(), marker: byHeading('More') },
+    statements: {
+      route: 'statements',
+      taps: [byButton('Statements')],
+      marker: byHeading('Statements'),
+      emptyEmail: UNVERIFIED_EMAIL,
+      hasErrorState: true,
+    },
+    withdraw: {
+      route: 'withdraw',
+      taps: [byButton('Withdraw')],
+      marker: byHeading('Withdraw'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+    'new-transfer': {
+      route: 'new-transfer',
+      taps: listMoreTaps('Transfer PFA', 'New transfer'),
+      marker: byHeading('New transfer'),
+      hasErrorState: true,
+      submitLabel: 'Request transfer',
+    },
+    identity: {
+      route: 'kyc',
+      taps: listMoreTaps('Identity'),
+      marker: byHeading('Your identity'),
+      hasErrorState: true,
+    },
+    'bank-account': {
+      route: 'bank-account',
+      taps: listMoreTaps('Bank account'),
+      marker: byHeading('Bank account'),
+      emptyEmail: UNVERIFIED_EMAIL,
+      hasErrorState: true,
+    },
+    'change-bank-account': {
+      route: 'change-bank-account',
+      taps: listMoreTaps('Bank account', 'Change'),
+      marker: byHeading('Change bank account'),
+      submitLabel: 'Save bank account',
+    },
+    notifications: {
+      route: 'notifications',
+      taps: [byButton('Notifications')],
+      marker: byHeading('Notifications'),
+      emptyEmail: UNVERIFIED_EMAIL,
+      hasErrorState: true,
+    },
+    profile: {
+      route: 'profile',
+      taps: [byButton('Profile')],
+      marker: byHeading('Profile'),
+      hasErrorState: true,
+    },
+    support: {
+      route: 'support',
+      taps: listMoreTaps('Help and privacy'),
+      marker: byHeading('Help and privacy'),
+    },
+    settings: { route: 'settings', taps: listMoreTaps('Settings'), marker: byButton('Change PIN') },
+    'change-pin': {
+      route: 'change-pin',
+      taps: listMoreTaps('Settings', 'Change PIN'),
+      marker: byHeading('Change PIN'),
+      submitLabel: 'Change PIN',
+    },
+    'change-password': {
+      route: 'change-password',
+      taps: listMoreTaps('Settings', 'Change password'),
+      marker: byHeading('Change password'),
+      submitLabel: 'Change password',
+    },
+    devices: {
+      route: 'devices',
+      taps: listMoreTaps('Settings', 'Signed-in devices'),
+      marker: byHeading('Signed-in devices'),
+      hasErrorState: true,
+    },
+    'close-account': {
+      route: 'close-account',
+      taps: listMoreTaps('Settings', 'Close account'),
+      marker: byHeading('Close account'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+  }),
+  ...defineMemberScreens('schedules@example.com', {
+    schedules: {
+      route: 'schedules',
+      taps: [byButton('Schedules')],
+      marker: byHeading('Schedules'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+    'new-schedule': {
+      route: 'schedule-form',
+      taps: [byButton('Schedules'), byButton('New schedule')],
+      marker: byTextbox('Amount'),
+    },
+    cards: {
+      route: 'cards',
+      taps: listMoreTaps('Cards'),
+      marker: byHeading('Cards'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+  }),
+  ...defineMemberScreens('parent@example.com', {
+    children: {
+      route: 'children',
+      taps: listMoreTaps('Children'),
+      marker: byHeading('Children'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+    child: {
+      route: 'child',
+      taps: listMoreTaps('Children', /Amara Eze/),
+      marker: byHeading(/^(Amara Eze|Child)$/),
+      hasErrorState: true,
+    },
+    'add-child': {
+      route: 'add-child',
+      taps: listMoreTaps('Children', 'Add a child'),
+      marker: byTextbox(/name/i),
+    },
+  }),
+  ...defineMemberScreens('pensioner@example.com', {
+    'pensioner-home': { route: 'home', taps: [], marker: byHeading('Comfort') },
+    withdrawals: {
+      route: 'withdrawals',
+      taps: listMoreTaps('Withdrawals'),
+      marker: byHeading('Withdrawals'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+    withdrawal: {
+      route: 'withdrawal',
+      taps: listMoreTaps('Withdrawals', /90,000/),
+      marker: byHeading('Your withdrawal'),
+      hasErrorState: true,
+    },
+    retirement: {
+      route: 'retirement',
+      taps: listMoreTaps('Retirement'),
+      marker: byHeading('Retirement'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+  }),
+  ...defineMemberScreens(UNVERIFIED_EMAIL, {
+    'getting-started': { route: 'home', taps: [], marker: byButton('Verify your identity') },
+    'kyc-form': {
+      route: 'kyc',
+      taps: [byButton('Verify your identity')],
+      marker: byButton('Continue'),
+      submitLabel: 'Continue',
+    },
+  }),
+  ...defineMemberScreens('stuck@example.com', {
+    payment: {
+      route: 'payment',
+      taps: [byTab('Transactions'), byButton('View')],
+      marker: byHeading('Payment'),
+    },
+  }),
+  ...defineMemberScreens('transfer@example.com', {
+    transfers: {
+      route: 'transfers',
+      taps: listMoreTaps('Transfer PFA'),
+      marker: byHeading('Transfer PFA'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+  }),
+  ...defineMemberScreens('planner@example.com', {
+    referrals: {
+      route: 'referrals',
+      taps: listMoreTaps('Referrals'),
+      marker: byHeading('Referrals'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+  }),
+  ...defineMemberScreens('invited@example.com', {
+    employers: {
+      route: 'employers',
+      taps: listMoreTaps('Employers'),
+      marker: byHeading('Employers'),
+      emptyEmail: UNFUNDED_EMAIL,
+      hasErrorState: true,
+    },
+  }),
+];
