@@ -14,8 +14,11 @@ import {
 export type TestStack = Awaited<ReturnType<typeof startTestStack>>;
 
 /** The real server on its own database and free ports. `environment` overrides its settings. */
-export async function startTestStack(environment: Record<string, string> = {}) {
-  const database = await createScratchDatabase(process.env.TEST_TEMPLATE_DATABASE);
+export async function startTestStack(
+  environment: Record<string, string> = {},
+  templateName = process.env.TEST_TEMPLATE_DATABASE,
+) {
+  const database = await createScratchDatabase(templateName);
   const logLines: string[] = [];
   const sensitiveValues: SensitiveValues = new Map();
   const stack = await startStack({
