@@ -28,6 +28,14 @@ const NO_BARREL = {
 };
 const APP_BOUNDARY = [NO_TOOLING, NO_BARREL, forbidDirectories('server', 'office')];
 
+// Browsers and Jest accept such text, and a phone reports an error.
+const NO_TEXT_OUTSIDE_TEXT = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > " +
+    ':matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'Put text inside <Text>.',
+};
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -72,6 +80,7 @@ module.exports = defineConfig([
   checkTypes(APP_FILES, './tsconfig.json'),
   checkTypes([...SERVER_FILES, ...CONTRACT_FILES], './server/tsconfig.json'),
   checkTypes(OFFICE_FILES, './office/tsconfig.json'),
+  { files: APP_FILES, rules: { 'no-restricted-syntax': ['error', NO_TEXT_OUTSIDE_TEXT] } },
   restrictImports(APP_FILES, [...APP_BOUNDARY, NO_AXIOS]),
   restrictImports(['src/services/api.ts'], APP_BOUNDARY),
   restrictImports(['src/offline/**'], [...APP_BOUNDARY, NO_AXIOS, NO_REACT]),

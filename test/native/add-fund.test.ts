@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { Platform } from 'react-native';
-import { findTotalValue, launchSignedIn } from './support/app';
+import { findTotalValue, startPayment } from './support/app';
 import { setUpServer } from './support/server';
 
 // Android does not ask before it follows the redirect of a form POST; it only reports the load.
@@ -15,14 +15,6 @@ function findWebView(app) {
   return app.waitFor(() => app.screen.UNSAFE_getByType('RNCWebView'));
 }
 
-async function startPayment() {
-  const { app, member } = await launchSignedIn(server);
-  await app.pressControl('Add Fund', 'tab');
-  await app.fillField('Amount', '10000');
-  await app.pressControl('Pay ₦10,150.00');
-  return { app, member };
-}
-
 async function submitCard(app, cardName) {
   const webView = await findWebView(app);
   const paymentUrl = webView.props.newSource.uri;
@@ -31,7 +23,7 @@ async function submitCard(app, cardName) {
 }
 
 test('a card payment in the web view reaches Home', async () => {
-  const { app, member } = await startPayment();
+  const { app, member } = await startPayment(server);
   await submitCard(app, 'visa');
   await app.screen.findByText('Payment successful');
   await app.pressControl('Done');
@@ -42,14 +34,14 @@ test('a card payment in the web view reaches Home', async () => {
 });
 
 test('a declined card credits nothing', async () => {
-  const { app, member } = await startPayment();
+  const { app, member } = await startPayment(server);
   await submitCard(app, 'declined');
   expect(await app.screen.findByText('Payment failed')).toBeOnTheScreen();
   expect(await server.runCommand('listTransactions', member.accountId)).toHaveLength(0);
 });
 
 test('a card page that fails to load offers Retry', async () => {
-  const { app } = await startPayment();
+  const { app } = await startPayment(server);
   await app.fireEvent(await findWebView(app), 'error');
   await app.pressControl('Retry');
   expect(await findWebView(app)).toBeOnTheScreen();

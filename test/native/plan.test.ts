@@ -39,3 +39,10 @@ test('a statement is printed and sent to the share sheet', async () => {
   expect(ExpoPrint.printToFileAsync.mock.lastCall[0].html).toContain(member.memberNumber);
   expect(ExpoSharing.shareAsync.mock.lastCall[0]).toMatch(/Rumbu-statement-.+\.pdf$/);
 });
+
+test("the hide switch masks a statement's summary", async () => {
+  const { app } = await launchSignedIn(server);
+  await app.pressControl('Hide amounts');
+  await app.pressControl('Statements');
+  expect(await app.screen.findByLabelText('Closing value: ₦••••••')).toBeOnTheScreen();
+});

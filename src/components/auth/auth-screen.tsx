@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BackOverride } from '@/components/common/back-override';
 import { PageBackground } from '@/components/common/page-background';
 import { IconButton, KeyboardAvoider, Text } from '@/components/ui';
 import { CORNER, ELEVATION, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { useIsTablet } from '@/hooks/use-is-tablet';
+import { goBack } from '@/utils/navigation';
 
 interface AuthScreenProps extends PropsWithChildren {
   /** The wordmark, icon disc or avatar above the title. */
@@ -25,6 +27,7 @@ export function AuthScreen(props: AuthScreenProps): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE[4];
   return (
     <PageBackground>
+      {onBack && onBack !== goBack && <BackOverride onBack={onBack} />}
       <KeyboardAvoider>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,8 +1,9 @@
 import { MAX_PIN_FAILURES } from '@rumbu/contract/rules/sign-in';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 import { Avatar, Banner, Button, Inline, Text } from '@/components/ui';
 import { useCurrentUser, useSession } from '@/contexts/session';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useBiometricKind } from '@/hooks/use-biometric-kind';
 import { usePinAttempt } from '@/hooks/use-pin-attempt';
 import { AuthScreen } from './auth-screen';
@@ -10,18 +11,6 @@ import { BIOMETRIC_LABELS } from './biometric-labels';
 import { PinFeedback } from './pin-feedback';
 import { PinPad } from './pin-pad';
 import { SignOutDialog } from './sign-out-dialog';
-
-/** Android's back button leaves the app. By default it would close the covered screen. */
-function useExitOnBackPress(): void {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
 
 export function UnlockScreen(): ReactNode {
   const { fullName, role } = useCurrentUser();
@@ -31,7 +20,8 @@ export function UnlockScreen(): ReactNode {
   const attempt = usePinAttempt();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isLastTry = current?.pinFailureCount === MAX_PIN_FAILURES - 1;
-  useExitOnBackPress();
+  // By default, the back button would close the covered screen.
+  useAndroidBackButton(() => BackHandler.exitApp());
 
   // Only at launch: after an idle lock, a face in front of the phone would undo the lock at once.
   const promptAtLaunch = useEffectEvent(() => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { goBack } from '@/utils/navigation';
+import { BackOverride } from './back-override';
 
 export interface PageHeaderProps {
   title: string;
@@ -19,6 +20,7 @@ export function PageHeader(props: PageHeaderProps): ReactNode {
   const { title, overline, navigation = 'back', onNavigate = goBack, headerAction } = props;
   return (
     <View style={styles.header}>
+      {props.onNavigate && <BackOverride onBack={props.onNavigate} />}
       {navigation === 'back' && (
         <IconButton icon="chevron-left" label="Back" variant="grey" onPress={onNavigate} />
       )}

@@ -29,6 +29,7 @@ function TabLabel({ label, isActive }: { label: string; isActive: boolean }): Re
       variant="small"
       tone={isActive ? 'primary' : 'muted'}
       numberOfLines={1}
+      adjustsFontSizeToFit
       maxFontSizeMultiplier={1.1}
     >
       {label}

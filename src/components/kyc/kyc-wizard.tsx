@@ -1,8 +1,6 @@
 import { DOCUMENT_KIND_LABELS } from '@rumbu/contract/api/documents';
 import type { KycOverview } from '@rumbu/contract/api/kyc';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactNode } from 'react';
 import { LoadingView, QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { UploadProgress } from '@/components/documents/upload-progress';
@@ -29,16 +27,6 @@ function KycStepScreen({
   const stepIndex = KYC_STEP_NAMES.indexOf(stepName);
   const stepCount = KYC_STEP_NAMES.length;
   const previousStepName = form.isSubmitting ? undefined : KYC_STEP_NAMES[stepIndex - 1];
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (previousStepName) setStepName(previousStepName);
-        return previousStepName !== undefined;
-      });
-      return () => subscription.remove();
-    }, [previousStepName, setStepName]),
-  );
 
   return (
     <Screen

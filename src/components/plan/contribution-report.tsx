@@ -65,7 +65,6 @@ export function ContributionReport(props: ContributionReportProps): ReactNode {
       <Columns
         start={
           <>
-            {' '}
             <ResultCard
               headline={{
                 label: `${points[0]?.title} to ${points.at(-1)?.title}`,
@@ -82,7 +81,6 @@ export function ContributionReport(props: ContributionReportProps): ReactNode {
         }
         end={
           <>
-            {' '}
             <Card>
               <BarChart
                 label={`Contributions by ${period}`}

@@ -8,9 +8,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Card, DetailList, Row } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
+import { useAmountMask } from '@/hooks/use-amount-mask';
 import { formatPeriod, listSummaryFigures } from './statement-figures';
 
 export function StatementSummaryCard({ summary }: { summary: StatementSummary }): ReactNode {
+  const maskAmounts = useAmountMask();
+  const figures = listSummaryFigures(summary).map((figure) => ({
+    ...figure,
+    value: figure.value && maskAmounts(figure.value),
+  }));
   return (
     <>
       {summary.rowCount > MAX_STATEMENT_ROWS && (
@@ -23,7 +29,7 @@ export function StatementSummaryCard({ summary }: { summary: StatementSummary })
           subtitle={groupThousands(formatCount(summary.rowCount, 'transaction'))}
         />
         <View style={styles.figures}>
-          <DetailList details={listSummaryFigures(summary)} />
+          <DetailList details={figures} />
         </View>
       </Card>
     </>

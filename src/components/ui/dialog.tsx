@@ -1,13 +1,15 @@
 import type { Tone } from '@rumbu/contract/design';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
-import { CORNER, SPACE } from '@/constants/tokens';
+import { CORNER, GUTTER, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import type { IconName } from './icon';
 import { IconDisc } from './icon-disc';
 import { KeyboardAvoider } from './keyboard-avoider';
 import { Text } from './text';
+
+const MAX_WIDTH = 420;
 
 export interface DialogProps extends PropsWithChildren {
   title: string;
@@ -23,6 +25,8 @@ export interface DialogProps extends PropsWithChildren {
 export function Dialog(props: DialogProps): ReactNode {
   const { title, message, icon, tone, isScrollable = true, onClose, children } = props;
   const { card } = usePalette();
+  // On iOS, Paper applies `maxWidth` to the content only, and the background would fill a tablet.
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * GUTTER);
   useEffect(() => Keyboard.dismiss(), []);
 
   const content = (
@@ -50,7 +54,7 @@ export function Dialog(props: DialogProps): ReactNode {
             onDismiss={onClose}
             overlayAccessibilityLabel="Dismiss dialog"
             style={styles.overlay}
-            contentContainerStyle={[styles.surface, { backgroundColor: card }]}
+            contentContainerStyle={[styles.surface, { width, backgroundColor: card }]}
           >
             {isScrollable ? (
               <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
@@ -66,10 +70,8 @@ export function Dialog(props: DialogProps): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overlay: { padding: SPACE[4] },
+  overlay: { padding: GUTTER },
   surface: {
-    width: '100%',
-    maxWidth: 420,
     maxHeight: '100%',
     flexShrink: 1,
     alignSelf: 'center',

@@ -10,14 +10,13 @@ import { WithdrawalRow } from './withdrawal-row';
 export function PensionerSummary({ summary }: { summary: Summary }): ReactNode {
   const { withdrawableBalance, restrictions, recentWithdrawals } = summary;
   const maskAmounts = useAmountMask();
-  const formatAmount = (amount: string): string => maskAmounts(formatNaira(amount));
   const isRestricted = restrictions.length > 0;
   return (
     <>
       <Card>
         <Figure
           label={isRestricted ? 'Withdrawable balance' : 'You can withdraw'}
-          value={formatAmount(withdrawableBalance)}
+          value={maskAmounts(formatNaira(withdrawableBalance))}
           size="display"
         />
         {restrictions.map(({ code, title }) => (
@@ -40,11 +39,7 @@ export function PensionerSummary({ summary }: { summary: Summary }): ReactNode {
         >
           <Card variant="rows">
             {recentWithdrawals.map((withdrawal) => (
-              <WithdrawalRow
-                key={withdrawal.id}
-                withdrawal={withdrawal}
-                formatAmount={formatAmount}
-              />
+              <WithdrawalRow key={withdrawal.id} withdrawal={withdrawal} />
             ))}
           </Card>
         </Section>

@@ -8,6 +8,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Row, StatusLabel, type IconName } from '@/components/ui';
+import { useAmountMask } from '@/hooks/use-amount-mask';
 
 const WITHDRAWAL_ICONS: Record<WithdrawalState, IconName> = {
   submitted: 'send',
@@ -18,7 +19,6 @@ const WITHDRAWAL_ICONS: Record<WithdrawalState, IconName> = {
 
 interface WithdrawalRowProps {
   withdrawal: Withdrawal;
-  formatAmount?: (amount: string) => string;
   isSelected?: boolean;
   onSelect?: (withdrawalId: string) => void;
 }
@@ -29,16 +29,16 @@ export function openWithdrawal(withdrawalId: string): void {
 
 export function WithdrawalRow({
   withdrawal,
-  formatAmount = formatNaira,
   isSelected,
   onSelect = openWithdrawal,
 }: WithdrawalRowProps): ReactNode {
+  const maskAmounts = useAmountMask();
   const status = WITHDRAWAL_STATUSES[withdrawal.state];
   return (
     <Row
       icon={WITHDRAWAL_ICONS[withdrawal.state]}
       tone={status.tone}
-      title={formatAmount(withdrawal.amount)}
+      title={maskAmounts(formatNaira(withdrawal.amount))}
       subtitle={`${formatDate(withdrawal.createdAt)}\n${formatPayoutAccount(withdrawal.payoutAccount)}`}
       trailing={<StatusLabel {...status} />}
       isHighlighted={isSelected}

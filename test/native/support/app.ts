@@ -45,13 +45,17 @@ export async function launchApp() {
   };
 }
 
-/** Passes the password and the emailed code, which leaves the app at the PIN step. */
-export async function submitCredentials(app, server, { email, password }) {
+export async function submitPassword(app, { email, password }) {
   await app.fillField('Email', email);
   await app.fillField('Password', password);
   await app.pressControl('Sign in');
   await app.screen.findByLabelText('6-digit code');
-  await app.fillField('6-digit code', await server.runCommand('getEmailedCode', email));
+}
+
+/** Passes the password and the emailed code, which leaves the app at the PIN step. */
+export async function submitCredentials(app, server, member) {
+  await submitPassword(app, member);
+  await app.fillField('6-digit code', await server.runCommand('getEmailedCode', member.email));
 }
 
 export function findTotalValue(app, amount = '₦0.00') {
@@ -66,5 +70,14 @@ export async function launchSignedIn(server, { enablesBiometrics = false } = {})
   await app.fillField('PIN', member.pin);
   await app.pressControl(enablesBiometrics ? 'Turn on' : 'Not now');
   await findTotalValue(app);
+  return { app, member };
+}
+
+/** Signs in and starts a payment of ₦10,000 with a new card. */
+export async function startPayment(server) {
+  const { app, member } = await launchSignedIn(server);
+  await app.pressControl('Add Fund', 'tab');
+  await app.fillField('Amount', '10000');
+  await app.pressControl('Pay ₦10,150.00');
   return { app, member };
 }
