@@ -60,3 +60,13 @@ export async function openScreen(page: Page, stack: TestStack, screen: Screen) {
   for (const locate of screen.taps) await locate(page).click();
   await waitUntilLoaded(page, screen);
 }
+
+/** Waits for the renders that follow a change of viewport or colour scheme. */
+export function waitForRender(page: Page) {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 })),
+      ),
+  );
+}

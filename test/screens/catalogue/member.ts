@@ -69,7 +69,7 @@ export const MEMBER_SCREENS = [
     more: { route: 'more', taps: listMoreTaps(), marker: byHeading('More') },
     statements: {
       route: 'statements',
-      taps: [byButton('Statements')],
+      taps: listMoreTaps('Statements'),
       marker: byHeading('Statements'),
       emptyEmail: UNVERIFIED_EMAIL,
       hasErrorState: true,
@@ -130,13 +130,13 @@ export const MEMBER_SCREENS = [
       route: 'change-pin',
       taps: listMoreTaps('Settings', 'Change PIN'),
       marker: byHeading('Change PIN'),
-      submitLabel: 'Change PIN',
+      submitLabel: 'Save new PIN',
     },
     'change-password': {
       route: 'change-password',
       taps: listMoreTaps('Settings', 'Change password'),
       marker: byHeading('Change password'),
-      submitLabel: 'Change password',
+      submitLabel: 'Save new password',
     },
     devices: {
       route: 'devices',

@@ -1,3 +1,4 @@
+import { getSampleFilePath } from '../../../dev/factories/documents';
 import { byHeading, byLink, defineScreens, type Locate, type ScreenDetails } from '../screen';
 
 /** A page that the sidebar opens and whose heading repeats the link's label. */
@@ -19,6 +20,19 @@ function defineChildPage(route: string, listPage: ScreenDetails): ScreenDetails 
   };
 }
 
+/** `uploadPage` after it has checked a file from dev/sample-files. */
+function definePreviewPage(uploadPage: ScreenDetails, fileName: string): ScreenDetails {
+  return {
+    route: uploadPage.route,
+    async prepare(page) {
+      for (const locate of uploadPage.taps) await locate(page).click();
+      await page.locator('input[type="file"]').setInputFiles(getSampleFilePath(fileName));
+    },
+    taps: [],
+    marker: (page) => page.getByRole('table').first(),
+  };
+}
+
 const kyc = defineListPage('/kyc', 'KYC');
 const bankAccounts = defineListPage('/bank-accounts', 'Bank accounts');
 const withdrawals = defineListPage('/withdrawals', 'Withdrawals');
@@ -31,6 +45,8 @@ const prices = defineListPage('/prices', 'Unit prices');
 const remittances = defineListPage('/remittances', 'Remittances');
 const dailyReports = defineListPage('/daily-reports', 'Daily reports');
 const staff = defineListPage('/employees', 'Staff');
+const staffUpload = defineChildPage('/employees/upload', staff);
+const newRemittance = defineChildPage('/remittances/new', remittances);
 const overview = { route: '/', taps: [], marker: byHeading('Overview') };
 
 export const OFFICE_SCREENS = [
@@ -112,10 +128,12 @@ export const OFFICE_SCREENS = [
       kyc,
       withdrawals,
       staff,
-      'staff-upload': defineChildPage('/employees/upload', staff),
+      'staff-upload': staffUpload,
+      'staff-preview': definePreviewPage(staffUpload, 'staff-list.csv'),
       remittances,
       remittance: defineChildPage('/remittances/:remittanceId', remittances),
-      'new-remittance': defineChildPage('/remittances/new', remittances),
+      'new-remittance': newRemittance,
+      'remittance-preview': definePreviewPage(newRemittance, 'remittance-with-mistakes.csv'),
     },
   ),
 ];
