@@ -38,7 +38,7 @@ create table accounts (
   created_at timestamptz not null
 ) with (fillfactor = 80);
 create unique index accounts_own on accounts (owner_user_id) where child_id is null;
-create index accounts_of_children on accounts (owner_user_id) where child_id is not null;
+create index accounts_by_owner on accounts (owner_user_id);
 
 create view account_values as
 select
@@ -85,7 +85,9 @@ create table transactions (
   created_at timestamptz not null,
   check ((kind = 'reversal') = (reversed_transaction_id is not null))
 );
-create index transactions_by_account on transactions (account_id, created_at, id);
+-- An account's rows are scattered over the table. The included columns let charts skip reading them.
+create index transactions_by_account on transactions (account_id, created_at, id)
+  include (contribution_type, amount);
 create index transactions_by_reversed on transactions (reversed_transaction_id)
   where reversed_transaction_id is not null;
 

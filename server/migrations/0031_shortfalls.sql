@@ -11,3 +11,4 @@ create table shortfalls (
   created_at timestamptz not null
 );
 create index shortfalls_open on shortfalls (account_id) where resolved_at is null;
+create index shortfalls_to_resolve on shortfalls (created_at, id) where resolved_at is null;

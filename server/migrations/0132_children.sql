@@ -14,3 +14,4 @@ create table child_handovers (
 );
 create unique index child_handovers_open on child_handovers (child_id) where state = 'requested';
 create index child_handovers_by_child on child_handovers (child_id, created_at);
+create index child_handovers_to_decide on child_handovers (created_at, id) where state = 'requested';

@@ -21,6 +21,7 @@ create table agent_contributions (
   check ((state = 'declined') = (decline_reason is not null))
 );
 create index agent_contributions_by_agent on agent_contributions (agent_id, created_at, id);
+create index agent_contributions_by_member on agent_contributions (member_id);
 create index agent_contributions_by_time on agent_contributions (created_at, id);
 create index agent_contributions_waiting on agent_contributions (state, created_at, id)
   where state in ('held', 'credited');

@@ -20,3 +20,5 @@ create unique index pfa_transfers_one_open on pfa_transfers (member_id)
   where state in ('requested', 'underReview', 'approved');
 create index pfa_transfers_by_member on pfa_transfers (member_id, created_at, id);
 create index pfa_transfers_by_state on pfa_transfers (state, created_at, id);
+create index pfa_transfers_undecided on pfa_transfers (created_at, id)
+  where state in ('requested', 'underReview');

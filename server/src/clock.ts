@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { format, parseISO } from 'date-fns';
+import { parseISO } from 'date-fns';
 
 /** The source of business time. SQL's now() is never used for it. */
 export interface Clock {
@@ -8,8 +8,14 @@ export interface Clock {
 
 export const systemClock: Clock = { now: () => new Date() };
 
+const dateFormatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Home calls this on every request, so each zone's formatter is reused. */
 export function toBusinessDate(instant: Date, timeZone: string): string {
-  return format(instant, 'yyyy-MM-dd', { in: tz(timeZone) });
+  // Swedish dates are written as YYYY-MM-DD.
+  const formatter = dateFormatters.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  dateFormatters.set(timeZone, formatter);
+  return formatter.format(instant);
 }
 
 /** The instant at which the calendar date `date` starts in `timeZone`. */

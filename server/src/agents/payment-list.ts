@@ -4,25 +4,27 @@ import type { AgentPayment, AgentPaymentQuery } from '@rumbu/contract/staff/agen
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import { fetchPage, mapPage } from '../database/pagination';
+import { toContainsPattern } from '../database/search';
+import { listMatchingUserIds } from '../members/search';
 import { contributionStatus } from './contribution-status';
-import { matchesSearch } from './members';
 
 /** The test of `state` lets the planner use its index. */
 function hasStatus(status: 'credited' | 'held'): RawBuilder<boolean> {
   return sql`agent_contributions.state = ${status} and ${contributionStatus} = ${status}`;
 }
 
-/** A whole reference is an index lookup. Any other search scans the rows. */
-function buildSearchCondition(search: string): RawBuilder<boolean> {
+/** Reads `search` as a whole reference, or else as a member or an agent, or else as part of a reference. */
+async function buildSearchCondition(db: Database, search: string): Promise<RawBuilder<boolean>> {
   const reference = search.replace(/[\s-]/g, '').toUpperCase();
   const isReference = agentReferenceSchema.safeParse(reference).success && /\d/.test(reference);
   if (isReference) return sql`agent_contributions.reference = ${reference}`;
-  return matchesSearch(search, [
-    'agentContributions.reference',
-    'member.searchName',
-    'member.memberNumber',
-    'agent.searchName',
-  ]);
+  const userIds = await listMatchingUserIds(db, search);
+  if (userIds.length === 0) {
+    return sql`agent_contributions.reference like ${toContainsPattern(reference)}`;
+  }
+  return sql`(
+    agent_contributions.member_id = any (${userIds}) or agent_contributions.agent_id = any (${userIds})
+  )`;
 }
 
 export async function listAgentPayments(
@@ -40,7 +42,7 @@ export async function listAgentPayments(
     .select(['member.fullName as memberName', 'member.memberNumber', 'agent.fullName as agentName'])
     .select(['bankMatches.bankReference', contributionStatus.as('status')]);
   if (status !== 'all') query = query.where(hasStatus(status));
-  if (search) query = query.where(buildSearchCondition(search));
+  if (search) query = query.where(await buildSearchCondition(db, search));
   const order = status === 'all' ? 'desc' : 'asc';
   const page = await fetchPage(query, pageQuery, { table: 'agentContributions', order });
   return mapPage(page, (payment) => ({

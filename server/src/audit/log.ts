@@ -5,7 +5,7 @@ import { getStartOfBusinessDate } from '../clock';
 import type { Database } from '../database/connection';
 import { fetchPage, mapPage } from '../database/pagination';
 import type { Dependencies } from '../dependencies';
-import { matchesUserSearch } from '../members/search';
+import { listMatchingUserIds } from '../members/search';
 
 const SUBJECT_USER_SQL = sql<AuditEntry['subjectUser']>`(
   select json_build_object('id', id, 'fullName', full_name, 'role', role, 'memberNumber', member_number)
@@ -31,7 +31,10 @@ export async function listAuditEntries(
       SUBJECT_USER_SQL.as('subjectUser'),
     ]);
   if (action) events = events.where('action', '=', action);
-  if (actor) events = events.where(matchesUserSearch(actor));
+  if (actor) {
+    const actorIds = await listMatchingUserIds(db, actor);
+    events = events.where(sql<boolean>`actor_id = any (${actorIds})`);
+  }
   if (subjectUserId) events = events.where('subjectUserId', '=', subjectUserId);
   if (from) {
     events = events.where('auditEvents.createdAt', '>=', getStartOfBusinessDate(from, timeZone));

@@ -15,11 +15,21 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
+// JIT compilation takes longer than any query here. The default page cost assumes a spinning disk,
+// which makes the planner scan all of `users` to join a few hundred rows.
+const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
+
 export function createPool(connectionString: string, size: number, logger: Logger): pg.Pool {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, String);
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, max: size, connectionTimeoutMillis: 10_000, types });
+  const pool = new pg.Pool({
+    connectionString,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+    types,
+    onConnect: (client) => client.query(PLANNER_SETTINGS),
+  });
   // Without these listeners, a dropped connection is an uncaught exception.
   const logError = (error: Error): void => logger.warn({ err: error }, 'database connection lost');
   pool.on('error', logError);

@@ -7,17 +7,13 @@ export function listOpenAccounts(
   db: Database,
   memberId: string,
 ): Promise<(Account & AccountValue)[]> {
-  return (
-    db
-      .selectFrom('accountValues')
-      .leftJoin('children', 'children.id', 'accountValues.childId')
-      .selectAll('accountValues')
-      .select('children.fullName as childName')
-      .where('ownerUserId', '=', memberId)
-      // Always true. It lets the planner combine the two partial indexes on owner_user_id.
-      .where((builder) => builder('childId', 'is', null).or('childId', 'is not', null))
-      .where('closedAt', 'is', null)
-      .orderBy('children.createdAt', (order) => order.asc().nullsFirst())
-      .execute()
-  );
+  return db
+    .selectFrom('accountValues')
+    .leftJoin('children', 'children.id', 'accountValues.childId')
+    .selectAll('accountValues')
+    .select('children.fullName as childName')
+    .where('ownerUserId', '=', memberId)
+    .where('closedAt', 'is', null)
+    .orderBy('children.createdAt', (order) => order.asc().nullsFirst())
+    .execute();
 }

@@ -4,6 +4,7 @@ import {
   readTypedPensionNumber,
 } from '@rumbu/contract/rules/member-numbers';
 import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../database/connection';
 
 /** A condition that each word of `search` starts a word of the user's name. */
 function matchesNameWords(search: string): RawBuilder<boolean> {
@@ -28,4 +29,17 @@ export function matchesUserSearch(search: string): RawBuilder<boolean> {
     or users.member_number = ${readTypedMemberNumber(search)}
     or users.pension_number = ${readTypedPensionNumber(search)}
   )`;
+}
+
+/**
+ * The ids of the users who match `search`, for filtering a large table. Given a join instead, the
+ * planner cannot tell a rare match from a common one, and tests every row in page order.
+ */
+export async function listMatchingUserIds(db: Database, search: string): Promise<string[]> {
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where(matchesUserSearch(search))
+    .execute();
+  return users.map((user) => user.id);
 }
