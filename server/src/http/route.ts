@@ -36,6 +36,12 @@ function toRouteSchema(endpoint: Endpoint): FastifySchema {
   };
 }
 
+/** Parses with a compiled schema. The type provider's serializer encodes, which zod cannot compile. */
+function compileSerializer(schema: z.ZodType): (response: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (response) => JSON.stringify(compiledSchema.parse(response));
+}
+
 /** Serves `endpoint`. The response is filtered through its schema, so extra properties never leave. */
 export function registerRoute<E extends Endpoint>(
   app: FastifyInstance,
@@ -49,6 +55,7 @@ export function registerRoute<E extends Endpoint>(
     bodyLimit: endpoint.bodyLimit,
     config: { access: endpoint.access },
     schema: toRouteSchema(endpoint),
+    serializerCompiler: () => compileSerializer(endpoint.response),
     handler: async (request, reply) => {
       const { params, query, body, actor, headers } = request;
       const idempotencyKey = headers[IDEMPOTENCY_HEADER];
