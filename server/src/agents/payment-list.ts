@@ -18,12 +18,13 @@ async function buildSearchCondition(db: Database, search: string): Promise<RawBu
   const reference = search.replace(/[\s-]/g, '').toUpperCase();
   const isReference = agentReferenceSchema.safeParse(reference).success && /\d/.test(reference);
   if (isReference) return sql`agent_contributions.reference = ${reference}`;
-  const userIds = await listMatchingUserIds(db, search);
-  if (userIds.length === 0) {
+  const memberIds = await listMatchingUserIds(db, search, 'member');
+  const agentIds = await listMatchingUserIds(db, search, 'agent');
+  if (memberIds.length === 0 && agentIds.length === 0) {
     return sql`agent_contributions.reference like ${toContainsPattern(reference)}`;
   }
   return sql`(
-    agent_contributions.member_id = any (${userIds}) or agent_contributions.agent_id = any (${userIds})
+    agent_contributions.member_id = any (${memberIds}) or agent_contributions.agent_id = any (${agentIds})
   )`;
 }
 

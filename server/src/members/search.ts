@@ -1,4 +1,4 @@
-import { normalizeForSearch, readTypedPhone } from '@rumbu/contract';
+import { normalizeForSearch, readTypedPhone, type Role } from '@rumbu/contract';
 import {
   readTypedMemberNumber,
   readTypedPensionNumber,
@@ -35,11 +35,12 @@ export function matchesUserSearch(search: string): RawBuilder<boolean> {
  * The ids of the users who match `search`, for filtering a large table. Given a join instead, the
  * planner cannot tell a rare match from a common one, and tests every row in page order.
  */
-export async function listMatchingUserIds(db: Database, search: string): Promise<string[]> {
-  const users = await db
-    .selectFrom('users')
-    .select('id')
-    .where(matchesUserSearch(search))
-    .execute();
-  return users.map((user) => user.id);
+export async function listMatchingUserIds(
+  db: Database,
+  search: string,
+  role?: Role,
+): Promise<string[]> {
+  let query = db.selectFrom('users').select('id').where(matchesUserSearch(search));
+  if (role) query = query.where('role', '=', role);
+  return (await query.execute()).map((user) => user.id);
 }
