@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { run, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { features } from '../features';
@@ -5,10 +6,21 @@ import { toLoggedError } from '../logger';
 import type { RunnableJob } from './job';
 import { createWorkerLogger } from './worker-logger';
 
+const RESTART_DELAY_MS = 1000;
+
+export interface Worker {
+  /** Waits for the running jobs to end. */
+  stop(): Promise<void>;
+}
+
 export function listSweeps(): RunnableJob[] {
   return features
     .flatMap((feature) => Object.entries(feature.sweeps ?? {}))
-    .map(([name, runSweep]) => ({ name, run: runSweep }));
+    .map(([name, runSweep]) => ({
+      name,
+      // The runner's payload is left out: a sweep's function can have other, optional parameters.
+      run: (dependencies) => runSweep(dependencies),
+    }));
 }
 
 function createTaskList(dependencies: Dependencies): TaskList {
@@ -33,13 +45,52 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
-/** Runs queued jobs, and every sweep once a minute across all workers. */
-export function startWorker(dependencies: Dependencies): Promise<Runner> {
+function startRunner(dependencies: Dependencies): Promise<Runner> {
   return run({
     ...createRunnerOptions(dependencies),
+    // Without batching, a failure to store a job's result is an unhandled rejection, which ends the
+    // process and its API. With batching, it only stops the runner.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: dependencies.settings.WORKER_CONCURRENCY,
     crontab: listSweeps()
       .map(({ name }) => `* * * * * ${name} ?max=1&jobKey=${name}`)
       .join('\n'),
   });
+}
+
+/**
+ * Runs queued jobs, and every sweep once a minute across all workers. A runner that stops by itself,
+ * as it does when it loses the database, is replaced.
+ */
+export async function startWorker(dependencies: Dependencies): Promise<Worker> {
+  let activeRunner: Runner | null = null;
+  let pendingRestart = Promise.resolve();
+  let isStopping = false;
+
+  async function startSupervisedRunner(): Promise<void> {
+    activeRunner = await startRunner(dependencies);
+    const { events, promise: runnerExit } = activeRunner;
+    events.once('stop', () => {
+      activeRunner = null;
+      pendingRestart = runnerExit.then(restartRunner, restartRunner);
+    });
+  }
+
+  async function restartRunner(): Promise<void> {
+    while (!isStopping && !activeRunner) {
+      await sleep(RESTART_DELAY_MS);
+      await startSupervisedRunner().catch((error: unknown) =>
+        dependencies.logger.warn({ err: error }, 'job runner failed to restart'),
+      );
+    }
+  }
+
+  await startSupervisedRunner();
+  return {
+    async stop() {
+      isStopping = true;
+      await pendingRestart;
+      await activeRunner?.stop();
+    },
+  };
 }
