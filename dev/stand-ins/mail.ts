@@ -36,7 +36,9 @@ export async function startMailStandIn(port = 0): Promise<MailStandIn> {
       done(standIn.unknownRecipients.has(address) ? refusal : null);
     },
     async onData(stream, session, done) {
-      const { subject = '', text = '' } = await PostalMime.parse(await readBuffer(stream));
+      const content = await readBuffer(stream).catch(() => null);
+      if (!content) return done(new Error('The client disconnected during the message'));
+      const { subject = '', text = '' } = await PostalMime.parse(content);
       for (const { address } of session.envelope.rcptTo) {
         standIn.messages.push({ to: address, subject, text, receivedAt: new Date() });
       }
