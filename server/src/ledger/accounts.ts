@@ -1,4 +1,5 @@
 import type { Database } from '../database/connection';
+import { definePreparedStatement } from '../database/prepared';
 import type { Dependencies, TransactionScope } from '../dependencies';
 import { NotFoundError, RefusalError } from '../errors';
 import { createId } from '../ids';
@@ -30,22 +31,34 @@ export async function openAccount(
   return id;
 }
 
+const SELECT_ACCOUNT_VALUES = `
+  select id, owner_user_id, child_id, pfa_id, units, paid_in, withdrawn, closed_at, created_at,
+    pfa_name, price_id, price, price_date, total_value, balance, growth
+  from account_values`;
+
+const selectOwnAccount = definePreparedStatement<{ memberId: string }, AccountValue>(
+  'select_own_account',
+  `${SELECT_ACCOUNT_VALUES} where owner_user_id = $memberId and child_id is null`,
+);
+
+const selectAccount = definePreparedStatement<{ accountId: string }, AccountValue>(
+  'select_account',
+  `${SELECT_ACCOUNT_VALUES} where id = $accountId`,
+);
+
 /** The member's own account, which exists once KYC has been submitted. */
-export function findOwnAccount(db: Database, memberId: string): Promise<AccountValue | undefined> {
-  return db
-    .selectFrom('accountValues')
-    .selectAll()
-    .where('ownerUserId', '=', memberId)
-    .where('childId', 'is', null)
-    .executeTakeFirst();
+export async function findOwnAccount(
+  db: Database,
+  memberId: string,
+): Promise<AccountValue | undefined> {
+  const [account] = await selectOwnAccount(db, { memberId });
+  return account;
 }
 
-export function getAccount(db: Database, accountId: string): Promise<AccountValue> {
-  return db
-    .selectFrom('accountValues')
-    .selectAll()
-    .where('id', '=', accountId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('account'));
+export async function getAccount(db: Database, accountId: string): Promise<AccountValue> {
+  const [account] = await selectAccount(db, { accountId });
+  if (!account) throw new NotFoundError('account');
+  return account;
 }
 
 /** The account, if it is the member's own or their child's. */
