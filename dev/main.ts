@@ -1,8 +1,10 @@
 import { spawn } from 'node:child_process';
+import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { migrateDatabase } from '../server/src/database/migrate';
 import { startWorker } from '../server/src/jobs/worker';
+import { OFFICE_DIRECTORY } from '../server/src/paths';
 import { startConsolePage } from './console-page';
 import { LOOPBACK } from './listen';
 import { ensureDevDatabase } from './postgres';
@@ -12,6 +14,8 @@ import { startStack } from './stack';
 const PORTS = { api: 4000, console: 4001, gateway: 4002, mail: 4003, scanner: 4004, preview: 8081 };
 const SCAN_DELAY_MS = 8000;
 
+// The server expects this directory at start. Vite fills it a moment later.
+await mkdir(OFFICE_DIRECTORY, { recursive: true });
 const stack = await startStack({
   databaseUrl: await ensureDevDatabase(),
   host: process.env.DEV_HOST,
