@@ -15,6 +15,8 @@ await app?.listen({ host: settings.HOST, port: settings.PORT });
 
 closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err }) => {
   if (err) logger.error({ err }, 'uncaught error');
+  // close() ends only the connections that are idle now. A busy one must not stay open after its reply.
+  if (app) app.server.keepAliveTimeout = 1;
   await Promise.all([app?.close(), worker?.stop()]);
   await closeDependencies(dependencies);
 });
