@@ -11,17 +11,7 @@ import { getAccount } from '../../server/src/ledger/accounts';
 import { reverseTransaction } from '../../server/src/ledger/reversals';
 import { listTransactions } from '../../server/src/transactions/list';
 import { test } from '../support/api-test';
-
-async function openRequest(stack, member) {
-  const callAsMember = stack.createClient(member);
-  const callAsAdministrator = stack.createClient(
-    await createSampleUser(stack.dependencies, 'administrator'),
-  );
-  const status = await callAsMember(closureApi.requestClosure, { body: { reason: 'Moving' } });
-  const params = { requestId: status.latestRequest.id };
-  const closeAccount = () => callAsAdministrator(staffClosuresApi.closeAccount, { params });
-  return { status, params, callAsMember, callAsAdministrator, closeAccount };
-}
+import { openClosureRequest } from '../support/closures';
 
 /** A member with a saved card, whose only contribution was reversed. */
 async function createEmptiedMember(stack) {
@@ -39,20 +29,23 @@ async function listAllTransactions(stack, member) {
 }
 
 test('a repeated request keeps the open one', async ({ stack }) => {
-  const { status, callAsMember } = await openRequest(stack, await createMember(stack.dependencies));
+  const { status, callAsMember } = await openClosureRequest(
+    stack,
+    await createMember(stack.dependencies),
+  );
   expect(await callAsMember(closureApi.requestClosure, { body: { reason: '' } })).toEqual(status);
 });
 
 test('a closed member is signed out', async ({ stack }) => {
   const newcomer = await createSampleUser(stack.dependencies, 'member');
-  const { callAsMember, closeAccount } = await openRequest(stack, newcomer);
+  const { callAsMember, closeAccount } = await openClosureRequest(stack, newcomer);
   await closeAccount();
   await expect(callAsMember(closureApi.getClosureStatus)).rejects.toMatchObject({ status: 401 });
 });
 
 test('closing keeps the transactions', async ({ stack }) => {
   const member = await createEmptiedMember(stack);
-  await (await openRequest(stack, member)).closeAccount();
+  await (await openClosureRequest(stack, member)).closeAccount();
   expect(await listAllTransactions(stack, member)).toMatchObject([
     { kind: 'reversal' },
     { kind: 'self' },
@@ -62,7 +55,7 @@ test('closing keeps the transactions', async ({ stack }) => {
 test("a closed member's schedule is never charged", async ({ stack }) => {
   const member = await createEmptiedMember(stack);
   const scheduleId = await createSchedule(stack, member, { cardId: member.savedCardId });
-  await (await openRequest(stack, member)).closeAccount();
+  await (await openClosureRequest(stack, member)).closeAccount();
   await stack.runSweeps();
   const charges = stack.db.selectFrom('payments').select('id').where('scheduleId', '=', scheduleId);
   expect(await charges.execute()).toEqual([]);
@@ -70,14 +63,14 @@ test("a closed member's schedule is never charged", async ({ stack }) => {
 
 test('the member is emailed when the account is closed', async ({ stack }) => {
   const member = await createMember(stack.dependencies);
-  await (await openRequest(stack, member)).closeAccount();
+  await (await openClosureRequest(stack, member)).closeAccount();
   await stack.runJobs();
   expect(stack.listMailTo(member.email).at(-1).subject).toBe('Your account is closed');
 });
 
 test('an account that holds money stays open', async ({ stack }) => {
   const member = await createMember(stack.dependencies);
-  const { closeAccount } = await openRequest(stack, member);
+  const { closeAccount } = await openClosureRequest(stack, member);
   await postContribution(stack.dependencies, member.accountId, '500');
   await expect(closeAccount()).rejects.toThrow('The pension still holds money.');
   expect((await getAccount(stack.db, member.accountId)).closedAt).toBeNull();
@@ -87,23 +80,23 @@ test("a child's money blocks closing", async ({ stack }) => {
   const member = await createMember(stack.dependencies);
   const child = await createChild(stack, member);
   await postContribution(stack.dependencies, child.account.id, '500');
-  expect((await openRequest(stack, member)).status.blockers).toEqual(['childFunds']);
+  expect((await openClosureRequest(stack, member)).status.blockers).toEqual(['childFunds']);
 });
 
 test('an unfinished payment blocks closing', async ({ stack }) => {
   const member = await createMember(stack.dependencies);
   await startPayment(stack, member);
-  expect((await openRequest(stack, member)).status.blockers).toEqual(['payment']);
+  expect((await openClosureRequest(stack, member)).status.blockers).toEqual(['payment']);
 });
 
 test('an unpaid withdrawal blocks closing the account that it emptied', async ({ stack }) => {
   const pensioner = await createPensioner(stack, '50000');
   await submitWithdrawal(stack.createClient(pensioner), '50000');
-  expect((await openRequest(stack, pensioner)).status.blockers).toEqual(['withdrawal']);
+  expect((await openClosureRequest(stack, pensioner)).status.blockers).toEqual(['withdrawal']);
 });
 
 test('a cancelled request cannot be acted on', async ({ stack }) => {
-  const { callAsMember, closeAccount } = await openRequest(
+  const { callAsMember, closeAccount } = await openClosureRequest(
     stack,
     await createMember(stack.dependencies),
   );
@@ -112,7 +105,7 @@ test('a cancelled request cannot be acted on', async ({ stack }) => {
 });
 
 test('of two concurrent decisions, one is refused', async ({ stack }) => {
-  const { closeAccount } = await openRequest(stack, await createMember(stack.dependencies));
+  const { closeAccount } = await openClosureRequest(stack, await createMember(stack.dependencies));
   const results = await Promise.allSettled([closeAccount(), closeAccount()]);
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
     { reason: { code: 'already_decided' } },
@@ -120,7 +113,7 @@ test('of two concurrent decisions, one is refused', async ({ stack }) => {
 });
 
 test('the member reads why a request was declined', async ({ stack }) => {
-  const { params, callAsMember, callAsAdministrator } = await openRequest(
+  const { params, callAsMember, callAsAdministrator } = await openClosureRequest(
     stack,
     await createMember(stack.dependencies),
   );

@@ -6,8 +6,11 @@ export const closureBlockerSchema = z.enum([
   'ownFunds',
   'childFunds',
   'payment',
+  'agentPayment',
+  'employerPayment',
   'withdrawal',
   'transfer',
+  'handover',
   'shortfall',
 ]);
 export type ClosureBlocker = z.infer<typeof closureBlockerSchema>;
@@ -16,8 +19,11 @@ export const CLOSURE_BLOCKER_LABELS: Record<ClosureBlocker, string> = {
   ownFunds: 'The pension still holds money',
   childFunds: "A child's pension still holds money",
   payment: 'A payment is not finished',
+  agentPayment: 'A payment through an agent is being checked',
+  employerPayment: "An employer's payment is on its way",
   withdrawal: 'A withdrawal has not been paid yet',
   transfer: 'A transfer is in progress',
+  handover: "A child's pension is being handed over",
   shortfall: 'A returned payment is not settled',
 };
 

@@ -55,6 +55,19 @@ function buildNotifications({
   return notifications;
 }
 
+/** Lets the payments still queued on the agent's phone reach the office instead of being refused. */
+export async function recordFormerAssignments(
+  db: Database,
+  agentId: string,
+  memberIds: string[],
+): Promise<void> {
+  await sql`
+    insert into former_assignments (member_id, agent_id)
+    select unnest(${memberIds}::uuid[]), ${agentId}
+    on conflict do nothing
+  `.execute(db);
+}
+
 /** Moves `memberId`, or every member when it is null, from `previousAgentId` to `agentId`. */
 export async function reassignMembers(
   scope: TransactionScope,
@@ -79,11 +92,8 @@ export async function reassignMembers(
     throw new ConflictError('assignment_changed', 'Someone has already changed this assignment.');
   }
   if (previousAgentId) {
-    await sql`
-      insert into former_assignments (member_id, agent_id)
-      select unnest(${members.map(({ id }) => id)}::uuid[]), ${previousAgentId}
-      on conflict do nothing
-    `.execute(db);
+    const memberIds = members.map(({ id }) => id);
+    await recordFormerAssignments(db, previousAgentId, memberIds);
   }
   await recordAuditEvent(scope, {
     actorId,

@@ -5,6 +5,7 @@ import { recordAuditEvent } from '../audit/record';
 import { listSignedInDevices } from '../auth/sessions';
 import { fetchPage } from '../database/pagination';
 import { runInTransaction, type Dependencies } from '../dependencies';
+import { ConflictError } from '../errors';
 import { createCsvDownload } from '../http/download';
 import { registerRoute } from '../http/route';
 import { getVisibleMember } from '../users/visibility';
@@ -48,7 +49,9 @@ export function registerStaffAgentRoutes(app: FastifyInstance, dependencies: Dep
   });
 
   registerRoute(app, staffAgentsApi.assignMember, async ({ actor, params, body }) => {
-    await getVisibleMember(db, actor, params.memberId);
+    const { status } = await getVisibleMember(db, actor, params.memberId);
+    if (status === 'closed')
+      throw new ConflictError('account_closed', 'This membership is closed.');
     await runInTransaction(dependencies, (scope) =>
       reassignMembers(scope, actor.userId, { ...body, ...params }),
     );

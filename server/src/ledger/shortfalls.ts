@@ -1,6 +1,7 @@
 import { Decimal, formatNaira, toAmount } from '@rumbu/contract';
-import { sql, type Generated } from 'kysely';
+import { sql, type Generated, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
+import { hasRows } from '../database/exists';
 import type { TransactionScope } from '../dependencies';
 import { createId } from '../ids';
 import { notifyUser } from '../notifications/notify';
@@ -94,17 +95,15 @@ export async function reverseOrRecordShortfall(
   }
 }
 
-/** True while any account of the member, or of their children, has an unresolved shortfall. */
-export async function hasOpenShortfall(db: Database, memberId: string): Promise<boolean> {
-  const shortfall = await db
-    .selectFrom('shortfalls')
-    .innerJoin('accounts', 'accounts.id', 'shortfalls.accountId')
-    .select('shortfalls.id')
-    .where('ownerUserId', '=', memberId)
-    .where('resolvedAt', 'is', null)
-    .limit(1)
-    .executeTakeFirst();
-  return shortfall !== undefined;
+/** The unresolved shortfalls on the accounts of `memberId`, a value or a column, and of their children. */
+export function selectOpenShortfalls(memberId: string | RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select from shortfalls join accounts on accounts.id = shortfalls.account_id
+    where accounts.owner_user_id = ${memberId} and shortfalls.resolved_at is null`;
+}
+
+export function hasOpenShortfall(db: Database, memberId: string): Promise<boolean> {
+  return hasRows(db, selectOpenShortfalls(memberId));
 }
 
 /** Records that the house, not the member, bears `amount` of a returned payment. */

@@ -1,7 +1,9 @@
 import type { ClosureBlocker } from '@rumbu/contract/api/closure';
-import { OPEN_TRANSFER_STATES } from '@rumbu/contract/api/transfers';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
+import { selectOpenShortfalls } from '../ledger/shortfalls';
+import { selectOpenTransfers } from '../transfers/queries';
+import { selectOpenWithdrawals } from '../withdrawals/queries';
 
 /** Each subquery returns a row while its blocker applies to the member `users.id`. */
 const BLOCKER_SUBQUERIES: Record<ClosureBlocker, RawBuilder<unknown>> = {
@@ -13,13 +15,18 @@ const BLOCKER_SUBQUERIES: Record<ClosureBlocker, RawBuilder<unknown>> = {
     where owner_user_id = users.id and child_id is not null and total_value > 0`,
   payment: sql`
     select from payments where user_id = users.id and status in ('awaitingCard', 'processing')`,
-  withdrawal: sql`
-    select from withdrawals where member_id = users.id and state in ('submitted', 'processing')`,
-  transfer: sql`
-    select from pfa_transfers where member_id = users.id and state = any(${OPEN_TRANSFER_STATES})`,
-  shortfall: sql`
-    select from shortfalls join accounts on accounts.id = shortfalls.account_id
-    where owner_user_id = users.id and shortfalls.resolved_at is null`,
+  agentPayment: sql`select from agent_contributions where member_id = users.id and state = 'held'`,
+  employerPayment: sql`
+    select from accounts
+    join remittance_rows on remittance_rows.account_id = accounts.id
+    join remittances on remittances.id = remittance_rows.remittance_id
+    where owner_user_id = users.id and state = 'awaitingPayment'`,
+  withdrawal: selectOpenWithdrawals(sql.ref('users.id')),
+  transfer: selectOpenTransfers(sql.ref('users.id')),
+  handover: sql`
+    select from child_handovers join children on children.id = child_handovers.child_id
+    where state = 'requested' and users.id in (parent_user_id, recipient_user_id)`,
+  shortfall: selectOpenShortfalls(sql.ref('users.id')),
 };
 
 /** The blockers of the member `users.id`, as one expression, so that a queue needs no query per row. */

@@ -1,4 +1,5 @@
 import { CLOSURE_BLOCKER_LABELS } from '@rumbu/contract/api/closure';
+import { recordFormerAssignments } from '../agents/assignments';
 import { recordAuditEvent } from '../audit/record';
 import { endUserSessions } from '../auth/sessions';
 import { runInTransaction, type Dependencies, type TransactionScope } from '../dependencies';
@@ -60,6 +61,8 @@ async function closeEmptyAccounts(
 
 async function endMembership(scope: TransactionScope, memberId: string): Promise<void> {
   const { db, clock } = scope;
+  const { agentId } = await lockUser(scope, memberId);
+  if (agentId) await recordFormerAssignments(db, agentId, [memberId]);
   await db
     .updateTable('users')
     .set({ status: 'closed', agentId: null })

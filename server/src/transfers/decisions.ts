@@ -94,6 +94,7 @@ export async function decideTransfer(
     );
   }
 
+  if (account?.closedAt) throw new ConflictError('account_closed', 'This membership is closed.');
   if (action === 'complete') await movePension(scope, transfer, account);
   const { state, auditVerb, title } = OUTCOMES[action];
   const expectedDate =

@@ -6,9 +6,10 @@ import {
   type TransferState,
 } from '@rumbu/contract/api/transfers';
 import type { StaffTransfer } from '@rumbu/contract/staff/transfers';
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connection';
+import { hasRows } from '../database/exists';
 import { fetchPage, mapPage } from '../database/pagination';
 import type { Tables } from '../database/tables';
 import { NotFoundError } from '../errors';
@@ -76,12 +77,12 @@ export async function listTransfers(
   }));
 }
 
-export async function hasOpenTransfer(db: Database, memberId: string): Promise<boolean> {
-  const openTransfer = await db
-    .selectFrom('pfaTransfers')
-    .select('id')
-    .where('memberId', '=', memberId)
-    .where('state', 'in', OPEN_TRANSFER_STATES)
-    .executeTakeFirst();
-  return openTransfer !== undefined;
+/** `memberId` is a value or a column. */
+export function selectOpenTransfers(memberId: string | RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select from pfa_transfers where member_id = ${memberId} and state = any(${OPEN_TRANSFER_STATES})`;
+}
+
+export function hasOpenTransfer(db: Database, memberId: string): Promise<boolean> {
+  return hasRows(db, selectOpenTransfers(memberId));
 }

@@ -14,6 +14,7 @@ import { getClearedFunds } from '../ledger/clearing';
 import type { AccountValue } from '../ledger/tables';
 import { canReinstateRequest } from '../requests/employer-decisions';
 import { matchesUserSearch } from '../members/search';
+import { getRequester } from '../requests/requester';
 import { listStateChanges } from '../requests/timeline';
 import { hasOpenWithdrawal } from '../withdrawals/queries';
 import { getTransferRow, selectVisibleTransfers, type TransferRow } from './queries';
@@ -38,6 +39,8 @@ export async function listCompletionBlockers(
   transfer: TransferRow,
 ): Promise<string[]> {
   const blockers: string[] = [];
+  const { kycStatus } = await getRequester(dependencies.db, account.ownerUserId);
+  if (kycStatus !== 'verified') blockers.push("The member's identity is no longer verified.");
   if (await hasOpenWithdrawal(dependencies.db, account.ownerUserId)) {
     blockers.push('A withdrawal is still open.');
   }

@@ -1,8 +1,9 @@
 import type { Page, PageQuery } from '@rumbu/contract';
 import type { PayoutAccount, Withdrawal, WithdrawalDetail } from '@rumbu/contract/api/withdrawals';
-import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connection';
+import { hasRows } from '../database/exists';
 import { fetchPage, mapPage } from '../database/pagination';
 import type { Tables } from '../database/tables';
 import { NotFoundError } from '../errors';
@@ -67,13 +68,12 @@ export async function getWithdrawal(
   };
 }
 
-export async function hasOpenWithdrawal(db: Database, memberId: string): Promise<boolean> {
-  const openWithdrawal = await db
-    .selectFrom('withdrawals')
-    .select('id')
-    .where('memberId', '=', memberId)
-    .where('state', 'in', ['submitted', 'processing'])
-    .limit(1)
-    .executeTakeFirst();
-  return openWithdrawal !== undefined;
+/** `memberId` is a value or a column. */
+export function selectOpenWithdrawals(memberId: string | RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select from withdrawals where member_id = ${memberId} and state in ('submitted', 'processing')`;
+}
+
+export function hasOpenWithdrawal(db: Database, memberId: string): Promise<boolean> {
+  return hasRows(db, selectOpenWithdrawals(memberId));
 }

@@ -13,6 +13,7 @@ import { fetchPage, mapPage } from '../database/pagination';
 import type { Tables } from '../database/tables';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
+import { selectOpenShortfalls } from '../ledger/shortfalls';
 import {
   canReinstateRequest,
   hasLaterRequest,
@@ -39,10 +40,7 @@ export const QUEUE_CONDITIONS: Record<WithdrawalQueue, RawBuilder<boolean>> = {
 export function selectPaymentHold(now: Date): RawBuilder<PaymentHold | null> {
   return sql`case
     when withdrawals.state = 'rejected' or withdrawals.payment_file_id is not null then null
-    when exists (
-      select from shortfalls join accounts on accounts.id = shortfalls.account_id
-      where accounts.owner_user_id = withdrawals.member_id and shortfalls.resolved_at is null
-    ) then 'shortfall'
+    when exists (${selectOpenShortfalls(sql.ref('withdrawals.memberId'))}) then 'shortfall'
     when users.status <> 'active' or users.kyc_status <> 'verified' then 'memberInactive'
     when bank_accounts.replaced_at is not null or bank_accounts.status <> 'verified'
       then 'bankAccountChanged'

@@ -6,8 +6,19 @@ const NEXT_STEPS: Record<ClosureBlocker, Pick<SectionLink, 'icon' | 'subtitle' |
   ownFunds: { icon: 'pie-chart', subtitle: 'See what you can withdraw', href: '/withdraw' },
   childFunds: { icon: 'smile', subtitle: 'It can move to them at 18', href: '/children' },
   payment: { icon: 'credit-card', subtitle: 'Wait for its result', href: '/transactions' },
+  agentPayment: {
+    icon: 'user-check',
+    subtitle: 'We will tell you the result',
+    href: '/notifications',
+  },
+  employerPayment: {
+    icon: 'briefcase',
+    subtitle: 'Ask your employer about it',
+    href: '/employers',
+  },
   withdrawal: { icon: 'arrow-up-right', subtitle: 'Follow its progress', href: '/withdrawals' },
   transfer: { icon: 'shuffle', subtitle: 'Follow or cancel it', href: '/transfers' },
+  handover: { icon: 'gift', subtitle: 'We will tell you the result', href: '/notifications' },
   shortfall: { icon: 'rotate-ccw', subtitle: 'Contact us to settle it', href: '/support' },
 };
 
