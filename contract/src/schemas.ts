@@ -6,11 +6,19 @@ import { readTypedAmount } from './rules/typed-amount';
 
 // Wire formats. They hold no transform, so responses can use them.
 
-export const idSchema = z.uuid('That item was not recognised.');
+/** Lower-cased, because PostgreSQL ignores the case of a UUID and string comparisons do not. */
+export function createIdSchema(message: string): z.ZodUUID {
+  return z.uuid(message).toLowerCase();
+}
+
+export const idSchema = createIdSchema('That item was not recognised.');
 export const amountSchema = z.string().regex(/^-?\d{1,18}\.\d{2}$/);
 export const unitsSchema = z.string().regex(/^-?\d{1,18}\.\d{6}$/);
 export const priceSchema = z.string().regex(/^\d{1,10}\.\d{4}$/);
 export const dateSchema = z.iso.date();
+export const monthSchema = z
+  .string('Choose a month.')
+  .regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Choose a month.');
 export const instantSchema = z.iso.datetime();
 export const emptySchema = z.object({});
 

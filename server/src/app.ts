@@ -3,7 +3,7 @@ import fastifyCookie from '@fastify/cookie';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
 import { NotFoundError } from './errors';
 import { features } from './features';
@@ -11,6 +11,7 @@ import { registerAccessControl } from './http/access';
 import { handleError } from './http/error-handler';
 import { registerOfficeFiles } from './http/office-files';
 import { MAX_BODY_BYTES, registerRequestLimits, REQUEST_TIMEOUT_MS } from './http/request-limits';
+import { compileValidator } from './http/validation';
 
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const { settings } = dependencies;
@@ -25,7 +26,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
     frameworkErrors: handleError,
   });
   app.decorate('endpoints', []);
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {

@@ -256,3 +256,24 @@ test('a rejection cannot be overruled after the member has asked again', async (
     code: 'invalid_state',
   });
 });
+
+test('completion waits when the KYC approval has been withdrawn', async ({ stack }) => {
+  const { member, params } = await createRequestedTransfer(stack);
+  const callOffice = await createAdministratorClient(stack);
+  await callOffice(api.approveTransfer, { params });
+  await stack.db
+    .updateTable('users')
+    .set({ kycStatus: 'rejected' })
+    .where('id', '=', member.id)
+    .execute();
+  await expect(callOffice(api.completeTransfer, { params })).rejects.toThrow(
+    "The member's identity is no longer verified.",
+  );
+});
+
+test("the current PFA's id is refused in capitals too", async ({ stack }) => {
+  const member = await createMember(stack.dependencies);
+  await expect(requestTransferAs(stack, member, member.pfaId.toUpperCase())).rejects.toMatchObject({
+    code: 'same_pfa',
+  });
+});

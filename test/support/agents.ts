@@ -1,4 +1,5 @@
-import { commissionsApi, toMonth } from '@rumbu/contract/api/commissions';
+import { toMonth } from '@rumbu/contract';
+import { commissionsApi } from '@rumbu/contract/api/commissions';
 import { staffAgentsApi } from '@rumbu/contract/staff/agents';
 import { createMember, createSampleUser } from '../../dev/factories/users';
 import { getToday } from '../../server/src/clock';

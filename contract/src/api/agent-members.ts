@@ -48,7 +48,7 @@ export type ContactDetails = z.output<typeof contactDetailsSchema>;
 
 export const enrolmentSchema = z.object({
   /** Chosen by the device, so that a contribution can be queued behind the enrolment. */
-  memberId: z.uuidv4('That item was not recognised.'),
+  memberId: z.uuidv4('That item was not recognised.').toLowerCase(),
   ...personalDetailsSchema.shape,
   ...kycSubmissionSchema.shape,
   hasConsented: z.boolean().refine(Boolean, 'The member must agree before you can enrol them.'),

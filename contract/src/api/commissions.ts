@@ -1,37 +1,17 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
 import type { Tone } from '../design';
 import { defineEndpoint } from '../endpoint';
-import { addCalendarMonths } from '../rules/dates';
 import {
   amountSchema,
   createPageSchema,
   idSchema,
   instantSchema,
+  monthSchema,
   pageQuerySchema,
 } from '../schemas';
 
 /** What an enrolled member must have paid in before their agent earns the enrolment commission. */
 export const ENROLMENT_COMMISSION_THRESHOLD = '1000.00';
-
-export const monthSchema = z
-  .string('Choose a month.')
-  .regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'Choose a month.');
-
-/** The "YYYY-MM" month of a calendar date. */
-export function toMonth(date: string): string {
-  return date.slice(0, 'YYYY-MM'.length);
-}
-
-export function shiftMonth(month: string, monthCount: number): string {
-  return toMonth(addCalendarMonths(`${month}-01`, monthCount));
-}
-
-/** Formats "2027-01" as "January 2027". */
-export function formatMonth(month: string): string {
-  return format(parseISO(month), 'MMMM yyyy');
-}
 
 export const commissionSchema = z.object({
   id: idSchema,

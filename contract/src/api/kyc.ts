@@ -3,6 +3,7 @@ import type { Tone } from '../design';
 import { defineEndpoint } from '../endpoint';
 import {
   createDigitsSchema,
+  createIdSchema,
   idSchema,
   instantSchema,
   kycStatusSchema,
@@ -23,7 +24,9 @@ export const identitySchema = z.object({
   nationalId: createDigitsSchema(11, 'Enter the 11 digits of the national ID number.'),
 });
 
-export const pfaChoiceSchema = z.object({ pfaId: z.uuid('Choose a pension fund administrator.') });
+export const pfaChoiceSchema = z.object({
+  pfaId: createIdSchema('Choose a pension fund administrator.'),
+});
 
 export const kycDetailsSchema = z.object({
   ...identitySchema.shape,
@@ -33,8 +36,8 @@ export const kycDetailsSchema = z.object({
 export type KycDetails = z.output<typeof kycDetailsSchema>;
 
 export const kycSubmissionSchema = kycDetailsSchema.extend({
-  idDocumentId: z.uuid('Add a photo of the ID.'),
-  selfieDocumentId: z.uuid('Add a selfie.'),
+  idDocumentId: createIdSchema('Add a photo of the ID.'),
+  selfieDocumentId: createIdSchema('Add a selfie.'),
 });
 export type KycSubmission = z.output<typeof kycSubmissionSchema>;
 

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { Tone } from '../design';
 import { defineEndpoint } from '../endpoint';
 import {
+  createIdSchema,
   createPageSchema,
   dateSchema,
   idSchema,
@@ -65,7 +66,7 @@ export const transferEligibilitySchema = z.object({
 export type TransferEligibility = z.infer<typeof transferEligibilitySchema>;
 
 export const transferRequestSchema = z.object({
-  toPfaId: z.uuid('Choose the administrator to move to.'),
+  toPfaId: createIdSchema('Choose the administrator to move to.'),
   reason: reasonInputSchema,
 });
 export type TransferRequest = z.infer<typeof transferRequestSchema>;

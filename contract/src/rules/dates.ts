@@ -39,6 +39,20 @@ export function formatDateTime(instant: string): string {
   return format(parseISO(instant), 'd MMM yyyy, HH:mm');
 }
 
+/** The "YYYY-MM" month of a calendar date. */
+export function toMonth(date: string): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function shiftMonth(month: string, monthCount: number): string {
+  return toMonth(addCalendarMonths(`${month}-01`, monthCount));
+}
+
+/** Formats "2027-01" as "January 2027". */
+export function formatMonth(month: string): string {
+  return format(parseISO(month), 'MMMM yyyy');
+}
+
 const MONTH_NAMES =
   'january february march april may june july august september october november december'.split(
     ' ',

@@ -1,9 +1,16 @@
 import * as z from 'zod';
 import { assignedMemberSchema, agentMembersApi } from '../api/agent-members';
 import { signedInDeviceSchema } from '../api/auth';
-import { commissionTotalsSchema, monthSchema } from '../api/commissions';
+import { commissionTotalsSchema } from '../api/commissions';
 import { bytesSchema, defineEndpoint } from '../endpoint';
-import { createPageSchema, emptySchema, idSchema, pageQuerySchema } from '../schemas';
+import {
+  createIdSchema,
+  createPageSchema,
+  emptySchema,
+  idSchema,
+  monthSchema,
+  pageQuerySchema,
+} from '../schemas';
 import { searchPageQuerySchema } from './members';
 import { managedUserSchema } from './users';
 
@@ -18,7 +25,7 @@ const agentCommissionsSchema = commissionTotalsSchema
   .extend({ id: idSchema, fullName: z.string(), email: z.string() });
 export type AgentCommissions = z.infer<typeof agentCommissionsSchema>;
 
-export const agentChoiceSchema = z.object({ agentId: z.uuid('Choose an agent.') });
+export const agentChoiceSchema = z.object({ agentId: createIdSchema('Choose an agent.') });
 
 const assignmentSchema = z.object({
   /** Null leaves the member without an agent. */

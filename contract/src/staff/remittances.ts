@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { monthSchema } from '../api/commissions';
 import { bytesSchema, defineEndpoint } from '../endpoint';
 import {
   amountInputSchema,
@@ -9,6 +8,7 @@ import {
   emptySchema,
   idSchema,
   instantSchema,
+  monthSchema,
   pageQuerySchema,
   reasonInputSchema,
 } from '../schemas';

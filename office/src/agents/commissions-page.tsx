@@ -1,5 +1,4 @@
-import { formatNaira, toLocalDate } from '@rumbu/contract';
-import { formatMonth, shiftMonth, toMonth } from '@rumbu/contract/api/commissions';
+import { formatMonth, formatNaira, shiftMonth, toLocalDate, toMonth } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { staffAgentsApi, type AgentCommissions } from '@rumbu/contract/staff/agents';
 import { useState, type ReactNode } from 'react';

@@ -1,5 +1,4 @@
-import { addCalendarMonths, toLocalDate } from '@rumbu/contract';
-import { formatMonth } from '@rumbu/contract/api/commissions';
+import { addCalendarMonths, formatMonth, toLocalDate } from '@rumbu/contract';
 import { remittancesApi } from '@rumbu/contract/staff/remittances';
 import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';

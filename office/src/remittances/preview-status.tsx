@@ -1,5 +1,4 @@
-import { formatCount } from '@rumbu/contract';
-import { formatMonth } from '@rumbu/contract/api/commissions';
+import { formatCount, formatMonth } from '@rumbu/contract';
 import type { RemittancePreview } from '@rumbu/contract/staff/remittances';
 import type { ReactNode } from 'react';
 import { Banner, Button, ButtonLink } from '../kit';

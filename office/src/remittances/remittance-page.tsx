@@ -1,5 +1,4 @@
-import { formatDateTime, formatNaira } from '@rumbu/contract';
-import { formatMonth } from '@rumbu/contract/api/commissions';
+import { formatDateTime, formatMonth, formatNaira } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import {
   REMITTANCE_STATE_LABELS,

@@ -1,5 +1,4 @@
-import { formatDate, formatNaira } from '@rumbu/contract';
-import { formatMonth } from '@rumbu/contract/api/commissions';
+import { formatDate, formatMonth, formatNaira } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import {
   REMITTANCE_STATE_LABELS,

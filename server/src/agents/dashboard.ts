@@ -1,5 +1,5 @@
 import type { AgentActivity, AgentDashboard } from '@rumbu/contract/api/agent-dashboard';
-import { toMonth } from '@rumbu/contract/api/commissions';
+import { toMonth } from '@rumbu/contract';
 import { getToday } from '../clock';
 import type { Database } from '../database/connection';
 import { definePreparedStatement } from '../database/prepared';

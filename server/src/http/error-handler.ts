@@ -1,21 +1,11 @@
 import type { ErrorBody } from '@rumbu/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { RateLimitError, RecordedRefusalError, RequestError } from '../errors';
-
-const UNREADABLE_REQUEST_MESSAGE = 'That request could not be read.';
+import { UNREADABLE_REQUEST_MESSAGE } from './validation';
 
 function toRequestError(error: FastifyError): RequestError | null {
   if (error instanceof RequestError) return error;
   const { statusCode = 500 } = error;
-  if (hasZodFastifySchemaValidationErrors(error)) {
-    const fields: Record<string, string> = {};
-    for (const { instancePath, message = UNREADABLE_REQUEST_MESSAGE } of error.validation) {
-      fields[instancePath.slice(1).replaceAll('/', '.')] ??= message;
-    }
-    const [message = UNREADABLE_REQUEST_MESSAGE] = Object.values(fields);
-    return new RequestError(400, 'invalid_request', message, fields);
-  }
   if (statusCode === 413) return new RequestError(413, 'too_large', 'That is too large to send.');
   if (statusCode >= 500) return null;
   return new RequestError(statusCode, 'invalid_request', UNREADABLE_REQUEST_MESSAGE);

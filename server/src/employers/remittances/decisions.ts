@@ -1,5 +1,4 @@
-import { formatNaira } from '@rumbu/contract';
-import { formatMonth } from '@rumbu/contract/api/commissions';
+import { formatMonth, formatNaira } from '@rumbu/contract';
 import type { BankCredit, Remittance } from '@rumbu/contract/staff/remittances';
 import { recordAuditEvent } from '../../audit/record';
 import type { Actor } from '../../auth/actor';

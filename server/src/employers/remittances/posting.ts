@@ -1,5 +1,4 @@
-import { formatNaira } from '@rumbu/contract';
-import { formatMonth } from '@rumbu/contract/api/commissions';
+import { formatMonth, formatNaira } from '@rumbu/contract';
 import type { Remittance } from '@rumbu/contract/staff/remittances';
 import { sql } from 'kysely';
 import type { TransactionScope } from '../../dependencies';

@@ -1,10 +1,7 @@
-import { formatNaira, toLocalDate } from '@rumbu/contract';
+import { formatMonth, formatNaira, shiftMonth, toLocalDate, toMonth } from '@rumbu/contract';
 import {
   COMMISSION_KIND_LABELS,
   COMMISSION_STATUS_LABELS,
-  formatMonth,
-  shiftMonth,
-  toMonth,
   type Commission,
 } from '@rumbu/contract/api/commissions';
 import { useState, type ReactNode } from 'react';
