@@ -5,6 +5,7 @@ import { clearServerData } from '@/config/query-client';
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { useStoreValue } from '@/hooks/use-store-value';
 import { callApi, setSessionMiddleware } from '@/services/api';
+import { deleteMemberData } from '@/services/member-data';
 import type { SessionState } from '@/session/session-core';
 import { createSessionManager, type SessionManager } from '@/session/session-manager';
 import { useDevice } from './device';
@@ -21,9 +22,15 @@ const CurrentUserContext = createContext<CurrentUser | null>(null);
 
 /** Renders its children once the stored session has been read. */
 export function SessionProvider({ children }: PropsWithChildren): ReactNode {
-  const { secrets, biometrics } = useDevice();
+  const device = useDevice();
   const [manager] = useState(() =>
-    createSessionManager({ callApi, secrets, biometrics, storage: AsyncStorage }),
+    createSessionManager({
+      callApi,
+      secrets: device.secrets,
+      biometrics: device.biometrics,
+      storage: AsyncStorage,
+      deleteMemberData: () => deleteMemberData(device),
+    }),
   );
   const state = useStoreValue(manager.store);
   const user = state.current?.user;

@@ -23,6 +23,8 @@ export interface Biometrics {
 export interface FileStore {
   /** Moves a picked or captured file out of the system's cache. Resolves to its size in bytes. */
   importFile(sourceUri: string, name: string): Promise<number>;
+  /** Deletes a picked or captured file from the system's cache, and never one outside it. */
+  deleteCachedFile(sourceUri: string): Promise<void>;
   readBytes(name: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
   getFileUri(name: string): Promise<string>;
   /** Does nothing when the file is missing. */
@@ -34,6 +36,8 @@ export interface Sharing {
   /** Prints `html` to an A4 PDF and opens the share sheet. */
   sharePdf(html: string, fileName: string): Promise<void>;
   shareFile(content: Uint8Array, fileName: string, mimeType: string): Promise<void>;
+  /** Deletes the copy that the last `sharePdf` or `shareFile` left for the receiving app. */
+  deleteSharedFile(): void;
 }
 
 export interface PaymentViewProps {

@@ -3,41 +3,54 @@ import { useMemo } from 'react';
 import { showNotice } from '@/components/ui';
 import { useDevice } from '@/contexts/device';
 import { useCurrentUser } from '@/contexts/session';
+import {
+  clearFormDraft,
+  discardFormDraft,
+  loadFormDraft,
+  saveFormDraft,
+  type FormName,
+} from '@/offline/form-drafts';
+import type { LocalDocument } from '@/offline/uploads';
 
 export interface FormDraft<Values> {
-  storageKey: string;
+  /** Unique for the user and the form. */
+  id: string;
   loadValues: () => Promise<Values | null>;
-  saveValues: (values: Values) => void;
+  /** `documents` are deleted with the draft when the session ends. */
+  saveValues: (values: Values, documents: readonly LocalDocument[]) => void;
   clearValues: () => Promise<void>;
+  /** Also deletes the documents. */
+  discardDraft: () => Promise<void>;
 }
 
-/** The signed-in user's unfinished form. It is in the secret store, so it must stay under 2 KB. */
-export function useFormDraft<Values>(formName: string): FormDraft<Values> {
-  const { secrets } = useDevice();
-  const storageKey = `rumbu.formDraft.v1.${useCurrentUser().id}.${formName}`;
+/** The signed-in user's unfinished form. */
+export function useFormDraft<Values>(formName: FormName): FormDraft<Values> {
+  const device = useDevice();
+  const userId = useCurrentUser().id;
   return useMemo(
     () => ({
-      storageKey,
+      id: `${userId}.${formName}`,
       async loadValues() {
-        // The secret store throws for a value that an Android restore has left undecryptable.
-        const json = await secrets.getSecret(storageKey).catch(() => null);
-        return json ? (JSON.parse(json) as Values) : null;
+        const draft = await loadFormDraft<Values>(device, formName);
+        return draft?.userId === userId ? draft.values : null;
       },
-      saveValues(values) {
-        secrets
-          .setSecret(storageKey, JSON.stringify(values))
-          .catch(() => showNotice('Your phone could not save your progress.', 'warning'));
+      saveValues(values, documents) {
+        const fileNames = documents.map(({ fileName }) => fileName);
+        saveFormDraft(device, formName, { userId, values, fileNames }).catch(() =>
+          showNotice('Your phone could not save your progress.', 'warning'),
+        );
       },
-      clearValues: () => secrets.deleteSecret(storageKey),
+      clearValues: () => clearFormDraft(device, formName),
+      discardDraft: () => discardFormDraft(device, formName),
     }),
-    [secrets, storageKey],
+    [device, formName, userId],
   );
 }
 
 /** Reads the draft once for each mount. */
 export function useSavedValues<Values>(draft: FormDraft<Values>): UseQueryResult<Values | null> {
   return useQuery({
-    queryKey: [draft.storageKey],
+    queryKey: ['formDraft', draft.id],
     queryFn: draft.loadValues,
     staleTime: 'static',
     gcTime: 0,

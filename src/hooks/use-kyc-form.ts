@@ -1,6 +1,6 @@
 import { kycSubmissionSchema, type KycSubmission } from '@rumbu/contract/api/kyc';
 import { useSchemaForm, type SchemaForm } from '@rumbu/contract/react/use-schema-form';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   findRefusedStep,
   KYC_STEP_NAMES,
@@ -21,18 +21,6 @@ export function useKycDraft(): FormDraft<KycDraft> {
   return useFormDraft('kyc');
 }
 
-/** Returns a function that deletes the draft and its photos from the phone. */
-export function useDiscardKycDraft(): () => Promise<void> {
-  const { files } = useDevice();
-  const draft = useKycDraft();
-  return useCallback(async () => {
-    const saved = await draft.loadValues();
-    if (!saved) return;
-    await draft.clearValues();
-    await Promise.all(Object.values(saved.photos).map((photo) => files.deleteFile(photo.fileName)));
-  }, [draft, files]);
-}
-
 export interface KycForm extends Omit<KycDraft, 'values'> {
   form: SchemaForm<KycSubmission>;
   /** Null unless a photo is being sent. */
@@ -44,8 +32,7 @@ export interface KycForm extends Omit<KycDraft, 'values'> {
 /** The KYC steps as one form, saved on every change. Submitting advances; the last step sends. */
 export function useKycForm(initialDraft: KycDraft): KycForm {
   const { files } = useDevice();
-  const { saveValues } = useKycDraft();
-  const discardDraft = useDiscardKycDraft();
+  const { saveValues, discardDraft } = useKycDraft();
   const [stepName, setStepName] = useState(initialDraft.stepName);
   const [photos, setPhotos] = useState(initialDraft.photos);
   const [progress, setProgress] = useState<KycForm['progress']>(null);
@@ -86,7 +73,10 @@ export function useKycForm(initialDraft: KycDraft): KycForm {
     },
   });
   const { values } = form;
-  useEffect(() => saveValues({ stepName, values, photos }), [saveValues, stepName, values, photos]);
+  useEffect(
+    () => saveValues({ stepName, values, photos }, Object.values(photos)),
+    [saveValues, stepName, values, photos],
+  );
 
   function setPhoto(kind: PhotoKind, photo: LocalDocument): void {
     setPhotos((current) => ({ ...current, [kind]: photo }));

@@ -8,6 +8,7 @@ import { createStore } from '@/utils/store';
 import { createChildQuery } from './children';
 import { sendDocument } from './documents';
 
+const STORAGE_PREFIX = 'rumbu.certificateUpload.v1.';
 const PERMANENT_REFUSAL_CODES = ['unsupported_file_type', 'too_many_documents'];
 
 export interface UploadAttempt {
@@ -30,7 +31,7 @@ function isUploadRunning(childId: string): boolean {
 }
 
 function getStorageKey(childId: string): string {
-  return `rumbu.certificateUpload.v1.${childId}`;
+  return STORAGE_PREFIX + childId;
 }
 
 async function loadUnsentCertificate(childId: string): Promise<LocalDocument | null> {
@@ -42,6 +43,20 @@ export function createUnsentCertificateQuery(childId: string): EndpointQuery<Loc
   return { queryKey: [getStorageKey(childId)], queryFn: () => loadUnsentCertificate(childId) };
 }
 
+/** The id of each child whose certificate has not been sent. */
+export async function listUnsentChildIds(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys())
+    .filter((key) => key.startsWith(STORAGE_PREFIX))
+    .map((key) => key.slice(STORAGE_PREFIX.length));
+}
+
+export async function discardCertificate(files: FileStore, childId: string): Promise<void> {
+  const certificate = await loadUnsentCertificate(childId);
+  if (!certificate) return;
+  await files.deleteFile(certificate.fileName);
+  await AsyncStorage.removeItem(getStorageKey(childId));
+}
+
 function isFileUnusable(error: unknown): boolean {
   if (error instanceof ApiError) return PERMANENT_REFUSAL_CODES.includes(error.code);
   return error instanceof UnreadableFileError;
@@ -50,19 +65,15 @@ function isFileUnusable(error: unknown): boolean {
 async function sendCertificate(files: FileStore, childId: string): Promise<void> {
   const certificate = await loadUnsentCertificate(childId);
   if (!certificate) return;
-  const discardCertificate = async (): Promise<void> => {
-    await AsyncStorage.removeItem(getStorageKey(childId));
-    await files.deleteFile(certificate.fileName);
-  };
   try {
     await sendDocument(files, certificate, (fraction) =>
       updateAttempt(childId, { isRunning: true, fraction }),
     );
   } catch (error) {
-    if (isFileUnusable(error)) await discardCertificate();
+    if (isFileUnusable(error)) await discardCertificate(files, childId);
     throw error;
   }
-  await discardCertificate();
+  await discardCertificate(files, childId);
 }
 
 /** Never rejects: `uploadAttemptsStore` holds the outcome. */

@@ -27,11 +27,16 @@ async function shrinkToJpeg(uri: string): Promise<string> {
   return saved.uri;
 }
 
-async function prepareFile({ uri, isPdf }: SourceFile): Promise<string> {
+async function prepareFile(files: FileStore, { uri, isPdf }: SourceFile): Promise<string> {
   if (isPdf) return uri;
-  return shrinkToJpeg(uri).catch(() => {
+  try {
+    return await shrinkToJpeg(uri);
+  } catch {
     throw new UserFacingError('That file is not a photo we can read. Choose another.');
-  });
+  } finally {
+    // A failed deletion must not fail the import.
+    await files.deleteCachedFile(uri).catch(() => undefined);
+  }
 }
 
 /** Shrinks a photo, and keeps the result in `files` until its upload has finished. */
@@ -42,7 +47,7 @@ export async function importDocument(
 ): Promise<LocalDocument> {
   const id = randomUUID();
   const fileName = `${id}.${source.isPdf ? 'pdf' : 'jpg'}`;
-  const totalBytes = await files.importFile(await prepareFile(source), fileName);
+  const totalBytes = await files.importFile(await prepareFile(files, source), fileName);
   const [sizeIssue] = documentSizeSchema.safeParse(totalBytes).error?.issues ?? [];
   if (sizeIssue) {
     await files.deleteFile(fileName);

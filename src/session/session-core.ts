@@ -17,6 +17,8 @@ export interface SessionDependencies {
   secrets: SecretStore;
   storage: KeyValueStorage;
   biometrics: Biometrics;
+  /** Runs when a session ends, and at each launch without one. */
+  deleteMemberData: () => Promise<void>;
 }
 
 export type LockReason = 'launch' | 'idle' | 'expired';
@@ -99,6 +101,7 @@ export async function clearSession(core: SessionCore, signOutReason: string | nu
     core.repository.deleteSession(),
     core.biometrics.deleteSecret(),
     deleteAgentCaches(core.storage),
+    core.deleteMemberData(),
   ]);
 }
 

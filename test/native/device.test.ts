@@ -65,6 +65,20 @@ describe('files', () => {
     expect(await files.getFileUri('upload.jpg')).toBe(`${Paths.document.uri}upload.jpg`);
   });
 
+  test('a captured photo is deleted from the cache', async () => {
+    const photo = new File(Paths.cache, 'captured.jpg');
+    photo.write('photo');
+    await files.deleteCachedFile(photo.uri);
+    expect(photo.exists).toBe(false);
+  });
+
+  test('a picked file outside the cache is kept', async () => {
+    const photo = new File(Paths.document, 'original.jpg');
+    photo.write('photo');
+    await files.deleteCachedFile(photo.uri);
+    expect(photo.exists).toBe(true);
+  });
+
   test('a read starts at the offset', async () => {
     await importPickedFile();
     expect([...(await files.readBytes('upload.jpg', 2, 2))]).toEqual([12, 13]);

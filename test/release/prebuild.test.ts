@@ -14,7 +14,7 @@ async function findInGeneratedFile(path, pattern) {
 }
 
 beforeAll(async () => {
-  for (const name of ['app.json', 'package.json', 'index.ts', 'assets']) {
+  for (const name of ['app.json', 'package.json', 'index.ts', 'assets', 'plugins']) {
     await cp(join(PROJECT_DIRECTORY, name), join(projectCopy, name), { recursive: true });
   }
   await symlink(join(PROJECT_DIRECTORY, 'node_modules'), join(projectCopy, 'node_modules'));
@@ -58,4 +58,12 @@ test("Android does not back up the app's data", async () => {
 test('iOS explains only the permissions that the app uses', async () => {
   const permissions = await findInGeneratedFile('ios/Rumbu/Info.plist', /NS(\w+)UsageDescription/g);
   expect(permissions).toEqual(['Camera', 'FaceID', 'PhotoLibrary']);
+});
+
+test('iOS excludes the document directory from backups', async () => {
+  const values = await findInGeneratedFile(
+    'ios/Rumbu/AppDelegate.swift',
+    /documentsValues\.isExcludedFromBackup = (\w+)/g,
+  );
+  expect(values).toEqual(['true']);
 });

@@ -49,7 +49,13 @@ export function createSessionDevice(stack: TestStack) {
         sendOverNetwork(endpoint.path, () => send(authorized)),
       ),
     );
-    const session = createSessionManager({ callApi, secrets, storage, biometrics });
+    const session = createSessionManager({
+      callApi,
+      secrets,
+      storage,
+      biometrics,
+      deleteMemberData: async () => {},
+    });
     await session.restoreSession();
     return { ...session, callApi, getState: session.store.getValue };
   }

@@ -14,6 +14,7 @@ export const files: FileStore = {
     await (await caches.open(CACHE_NAME)).put(`/${name}`, new Response(blob));
     return blob.size;
   },
+  deleteCachedFile: async (sourceUri) => URL.revokeObjectURL(sourceUri),
   async readBytes(name, offset, length) {
     const blob = await readBlob(name);
     return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());

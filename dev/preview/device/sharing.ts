@@ -9,6 +9,7 @@ function downloadFile(content: BlobPart, fileName: string, type: string): void {
 
 /** A download stands in for the share sheet. A PDF arrives as its HTML, ready to print. */
 export const sharing: Sharing = {
+  deleteSharedFile: () => undefined,
   shareText: async (text) => downloadFile(text, 'message.txt', 'text/plain'),
   sharePdf: async (html, fileName) => downloadFile(html, `${fileName}.html`, 'text/html'),
   shareFile: async (content, fileName, mimeType) =>

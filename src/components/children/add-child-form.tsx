@@ -48,7 +48,10 @@ export function AddChildForm({ draft, initialValues }: AddChildFormProps): React
     },
   });
   const { values } = form;
-  useEffect(() => draft.saveValues(values), [draft, values]);
+  useEffect(
+    () => draft.saveValues(values, values.certificate ? [values.certificate] : []),
+    [draft, values],
+  );
 
   return (
     <Screen
@@ -66,11 +69,7 @@ export function AddChildForm({ draft, initialValues }: AddChildFormProps): React
       }
     >
       <ChildDetailsFields bindField={form.bindField} />
-      <PhotoField
-        {...form.bindField('certificate')}
-        kind="birthCert"
-        recoveryKey={draft.storageKey}
-      />
+      <PhotoField {...form.bindField('certificate')} kind="birthCert" recoveryKey={draft.id} />
       <QueryView query={referenceData}>
         {({ pfas }) => <PfaField {...form.bindField('pfaId')} pfas={pfas} />}
       </QueryView>

@@ -13,7 +13,7 @@ import {
   StatusLabel,
   type MessageViewProps,
 } from '@/components/ui';
-import { useDiscardKycDraft } from '@/hooks/use-kyc-form';
+import { useKycDraft } from '@/hooks/use-kyc-form';
 import { KycHistory } from './kyc-history';
 
 interface KycStatusScreenProps extends Pick<KycOverview, 'rejectReason' | 'events'> {
@@ -75,7 +75,7 @@ function SubmittedDetails({ submission }: { submission: SubmittedKyc }): ReactNo
 export function KycStatusScreen(props: KycStatusScreenProps): ReactNode {
   const { status, submission, events, onRefresh } = props;
   const statusLabel = KYC_STATUS_LABELS[status];
-  const discardDraft = useDiscardKycDraft();
+  const { discardDraft } = useKycDraft();
   // A draft is left behind when the reply to its submission is lost.
   useEffect(() => {
     if (status !== 'rejected') void discardDraft();

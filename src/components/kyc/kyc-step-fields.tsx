@@ -44,7 +44,7 @@ function IdentityStep({ kycForm: { form }, previous }: StepProps): ReactNode {
 }
 
 function PhotoStep({ kycForm, kind }: { kycForm: KycForm; kind: PhotoKind }): ReactNode {
-  const { storageKey } = useKycDraft();
+  const draftId = useKycDraft().id;
   const { value: documentId, error } = kycForm.form.bindField(PHOTO_FIELD_NAMES[kind]);
   const photo = kycForm.photos[kind] ?? null;
   return (
@@ -54,7 +54,7 @@ function PhotoStep({ kycForm, kind }: { kycForm: KycForm; kind: PhotoKind }): Re
       )}
       <PhotoField
         kind={kind}
-        recoveryKey={storageKey}
+        recoveryKey={draftId}
         value={photo}
         error={error}
         onChange={(newPhoto) => kycForm.setPhoto(kind, newPhoto)}

@@ -8,6 +8,9 @@ export const files: FileStore = {
     await new File(sourceUri).move(file, { overwrite: true });
     return file.size;
   },
+  async deleteCachedFile(sourceUri) {
+    if (sourceUri.startsWith(Paths.cache.uri)) new File(sourceUri).delete();
+  },
   async readBytes(name, offset, length) {
     const handle = new File(Paths.document, name).open();
     try {

@@ -8,15 +8,23 @@ const A4_POINTS = { width: 595, height: 842 };
 // Android otherwise applies the system's font size, which would overflow the pages.
 const TEXT_ZOOM_PERCENT = 100;
 
+const SHARED_DIRECTORY_NAME = 'outgoing';
+
+function deleteSharedFile(): void {
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
 /** Deletes the previously shared file, so that personal documents do not accumulate in the cache. */
 function createSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'outgoing');
-  if (directory.exists) directory.delete();
+  deleteSharedFile();
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
   directory.create();
   return new File(directory, fileName);
 }
 
 export const sharing: Sharing = {
+  deleteSharedFile,
   async shareText(message) {
     await Share.share({ message });
   },
