@@ -3,8 +3,14 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useState, type ReactNode } from 'react';
 import { QuestionDialog } from '@/components/ui';
 
+interface DiscardGuardProps {
+  hasUnsavedChanges: boolean;
+  /** Deletes a stored draft before the screen closes. */
+  onDiscard?: () => Promise<void>;
+}
+
 /** Asks before the user leaves a screen with typed text. Pass `form.isDirty && !form.isSubmitting`. */
-export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactNode {
+export function DiscardGuard({ hasUnsavedChanges, onDiscard }: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
@@ -17,7 +23,10 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
       message="It has not been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={async () => {
+        await onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );

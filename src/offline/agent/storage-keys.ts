@@ -1,10 +1,15 @@
 import type { KeyValueStorage } from '../storage';
 
 const QUEUE_PREFIX = 'rumbu.agent.queue.v1.';
+const CONTRIBUTION_DRAFT_PREFIX = 'rumbu.agent.contribution-draft.v1.';
 const CACHE_PREFIX = 'rumbu.agent.cache.v1.';
 
 export function getQueuePrefix(agentId: string): string {
   return `${QUEUE_PREFIX}${agentId}.`;
+}
+
+export function getContributionDraftPrefix(agentId: string): string {
+  return `${CONTRIBUTION_DRAFT_PREFIX}${agentId}.`;
 }
 
 export function getCachePrefix(agentId: string, collection: string): string {

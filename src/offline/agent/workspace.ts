@@ -7,12 +7,17 @@ import {
 import { policySchema, systemApi, type Policy } from '@rumbu/contract/api/system';
 import { subHours } from 'date-fns/subHours';
 import { openCachedResponse, type CachedResponse } from './cached-response';
+import {
+  contributionDraftSchema,
+  openContributionDrafts,
+  type ContributionDrafts,
+} from './contribution-drafts';
 import { openEncryptedCollection, type EncryptedStorage } from './encrypted-collection';
 import { cachedMemberSchema, createMemberCache, type MemberCache } from './member-cache';
 import { createAgentQueue, type AgentQueue } from './queue';
 import type { QueueDependencies } from './queue-context';
 import { queueItemSchema, type QueueItem } from './queue-items';
-import { getCachePrefix, getQueuePrefix } from './storage-keys';
+import { getCachePrefix, getContributionDraftPrefix, getQueuePrefix } from './storage-keys';
 
 const CACHE_MAX_AGE_HOURS = 1;
 
@@ -23,6 +28,7 @@ export interface WorkspaceOptions extends EncryptedStorage, QueueDependencies {
 /** Everything that one agent keeps on this device. Open one at a time for an agent. */
 export interface AgentWorkspace {
   queue: AgentQueue;
+  contributionDrafts: ContributionDrafts;
   members: MemberCache;
   dashboard: CachedResponse<AgentDashboard>;
   policy: CachedResponse<Policy>;
@@ -49,14 +55,17 @@ export async function openAgentWorkspace(options: WorkspaceOptions): Promise<Age
     keyPrefix: getCachePrefix(agentId, name),
   });
   const queueOptions = { ...options, keyPrefix: getQueuePrefix(agentId) };
-  const [items, cachedMembers, dashboard, policy, referenceData] = await Promise.all([
+  const draftOptions = { ...options, keyPrefix: getContributionDraftPrefix(agentId) };
+  const [items, drafts, cachedMembers, dashboard, policy, referenceData] = await Promise.all([
     openEncryptedCollection({ ...queueOptions, schema: queueItemSchema }),
+    openEncryptedCollection({ ...draftOptions, schema: contributionDraftSchema }),
     openEncryptedCollection({ ...getCacheOptions('members'), schema: cachedMemberSchema }),
     openCachedResponse(getCacheOptions('dashboard'), agentDashboardSchema),
     openCachedResponse(getCacheOptions('policy'), policySchema),
     openCachedResponse(getCacheOptions('reference-data'), referenceDataSchema),
   ]);
   const queue = createAgentQueue(options, items);
+  const contributionDrafts = await openContributionDrafts(drafts, queue);
   const members = createMemberCache(options, cachedMembers);
 
   function isStale(savedAt: string | undefined): boolean {
@@ -83,5 +92,5 @@ export async function openAgentWorkspace(options: WorkspaceOptions): Promise<Age
     }
   }
 
-  return { queue, members, dashboard, policy, referenceData, refreshStaleData };
+  return { queue, contributionDrafts, members, dashboard, policy, referenceData, refreshStaleData };
 }

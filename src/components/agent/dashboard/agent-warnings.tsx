@@ -4,9 +4,12 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { SignOutDialog } from '@/components/auth/sign-out-dialog';
 import { Banner } from '@/components/ui';
+import { useAgentWorkspace } from '@/contexts/agent-workspace';
 import { useSession } from '@/contexts/session';
 import { useQueueCounts } from '@/hooks/use-agent-data';
 import { useSignOutWarning } from '@/hooks/use-sign-out-warning';
+import { useStoreValue } from '@/hooks/use-store-value';
+import { openRecordContribution } from '../navigation';
 
 const EXPIRY_WARNING_DAYS = 3;
 
@@ -35,11 +38,26 @@ function SessionExpiryBanner(): ReactNode {
   );
 }
 
+function UnrecordedContributionBanners(): ReactNode {
+  return useStoreValue(useAgentWorkspace().contributionDrafts.store)
+    .filter(({ values }) => values.amount !== '')
+    .map(({ id, memberName }) => (
+      <Banner
+        key={id}
+        tone="warning"
+        icon="edit-3"
+        message={`A contribution for ${memberName} is not recorded yet.`}
+        action={{ label: 'Finish', onPress: () => openRecordContribution(id) }}
+      />
+    ));
+}
+
 export function AgentWarnings({ rejectedKycCount = 0 }: { rejectedKycCount?: number }): ReactNode {
   const { failed: failedCount } = useQueueCounts();
   return (
     <>
       <SessionExpiryBanner />
+      <UnrecordedContributionBanners />
       {failedCount > 0 && (
         <Banner
           tone="danger"

@@ -32,7 +32,7 @@ function listTodaysAmounts(
 export function ConfirmContributionDialog(props: ConfirmDialogProps): ReactNode {
   const { contribution, recentTransactions, onClose } = props;
   const { memberId, memberName, amount } = contribution;
-  const { queue } = useAgentWorkspace();
+  const { contributionDrafts } = useAgentWorkspace();
   const earlierItems = listContributionsOf(useQueueItems(), memberId);
   const todaysAmounts = listTodaysAmounts(earlierItems, recentTransactions);
   const isRepeat = todaysAmounts.length > 0;
@@ -42,7 +42,7 @@ export function ConfirmContributionDialog(props: ConfirmDialogProps): ReactNode 
       title={`Record ${formatNaira(amount)} for ${memberName}?`}
       message="Confirm once they have paid the total, quoting the reference."
       confirmLabel={isRepeat ? 'Record another' : 'Record'}
-      onConfirm={() => queue.addContribution(contribution)}
+      onConfirm={() => contributionDrafts.recordContribution(contribution)}
       onClose={onClose}
     >
       {isRepeat && (

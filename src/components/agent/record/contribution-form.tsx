@@ -6,7 +6,7 @@ import {
 import type { MemberDetail } from '@rumbu/contract/api/agent-members';
 import type { Policy } from '@rumbu/contract/api/system';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { DiscardGuard } from '@/components/common/discard-guard';
 import { Screen } from '@/components/common/screen';
 import { ContributionFields } from '@/components/payments/contribution-fields';
@@ -20,7 +20,9 @@ import {
   FieldFrame,
   Row,
   Section,
+  showNotice,
 } from '@/components/ui';
+import { useAgentWorkspace } from '@/contexts/agent-workspace';
 import { ConfirmContributionDialog } from './confirm-dialog';
 
 export const RECORD_HEADER = { title: 'Record Contribution', navigation: 'close' } as const;
@@ -34,12 +36,25 @@ export interface ContributionFormProps {
 export function ContributionForm({ member, reference, policy }: ContributionFormProps): ReactNode {
   const { id: memberId, fullName: memberName, memberNumber } = member;
   const { agentChannels, collectionAccount } = policy;
+  const { findDraft, saveDraft, discardDraft } = useAgentWorkspace().contributionDrafts;
   const [details, setDetails] = useState<ContributionDetails | null>(null);
   const form = useSchemaForm<ContributionDetails, ContributionDetails>({
     schema: contributionDetailsSchema,
-    initialValues: { type: 'self', amount: '', channel: agentChannels[0] ?? 'bankTransfer' },
+    initialValues: findDraft(memberId)?.values ?? {
+      type: 'self',
+      amount: '',
+      channel: agentChannels[0] ?? 'bankTransfer',
+    },
     onSubmit: setDetails,
   });
+  const { values } = form;
+
+  useEffect(() => {
+    saveDraft({ id: memberId, memberName, reference, values }).catch(() =>
+      showNotice('This form will be lost if the app closes.', 'warning'),
+    );
+  }, [saveDraft, memberId, memberName, reference, values]);
+
   return (
     <Screen
       {...RECORD_HEADER}
@@ -73,7 +88,10 @@ export function ContributionForm({ member, reference, policy }: ContributionForm
           />
         </Card>
       </Section>
-      <DiscardGuard hasUnsavedChanges={form.values.amount !== ''} />
+      <DiscardGuard
+        hasUnsavedChanges={values.amount !== ''}
+        onDiscard={() => discardDraft(memberId)}
+      />
       {details && (
         <ConfirmContributionDialog
           contribution={{ ...details, id: reference, memberId, memberName, memberNumber }}

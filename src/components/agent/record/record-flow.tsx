@@ -19,17 +19,18 @@ function FallbackScreen({ query }: { query: QueryState<unknown> }): ReactNode {
 }
 
 function FormStep({ memberId, reference }: { memberId: string; reference: string }): ReactNode {
-  const policy = useCachedResponse(useAgentWorkspace().policy);
+  const workspace = useAgentWorkspace();
+  const policy = useCachedResponse(workspace.policy);
   const memberQuery = useMember(memberId);
-  // A member registered on this phone can pay before the server knows them.
+  // Neither a member registered on this phone nor a draft's member needs the server's record.
   const registration = useQueueItem(memberId);
-  const newMember = registration && {
-    id: memberId,
-    fullName: getItemName(registration),
-    memberNumber: null,
-    recentTransactions: [],
-  };
-  const member = memberQuery.data ?? newMember;
+  const fullName = registration
+    ? getItemName(registration)
+    : workspace.contributionDrafts.findDraft(memberId)?.memberName;
+  const localMember = fullName
+    ? { id: memberId, fullName, memberNumber: null, recentTransactions: [] }
+    : undefined;
+  const member = memberQuery.data ?? localMember;
   if (!member) return <FallbackScreen query={memberQuery} />;
   if (!policy.data) return <FallbackScreen query={policy} />;
   if (memberQuery.data?.canContribute === false) {
@@ -42,13 +43,18 @@ function FormStep({ memberId, reference }: { memberId: string; reference: string
   return <ContributionForm member={member} reference={reference} policy={policy.data} />;
 }
 
+function MemberRecordFlow({ memberId }: { memberId: string }): ReactNode {
+  const { findDraft } = useAgentWorkspace().contributionDrafts;
+  const [reference] = useState(() => findDraft(memberId)?.reference ?? createPaymentReference());
+  const isRecorded = useQueueItem(reference) !== undefined;
+  if (isRecorded) return <ItemResultScreen title="Receipt" itemId={reference} />;
+  return <FormStep memberId={memberId} reference={reference} />;
+}
+
 /** Chooses the member unless one is given, takes the amount, then shows the receipt. */
 export function RecordFlow({ initialMemberId }: { initialMemberId?: string }): ReactNode {
   const [memberId, setMemberId] = useState(initialMemberId);
-  const [reference] = useState(createPaymentReference);
-  const isRecorded = useQueueItem(reference) !== undefined;
-  if (isRecorded) return <ItemResultScreen title="Receipt" itemId={reference} />;
-  if (memberId) return <FormStep memberId={memberId} reference={reference} />;
+  if (memberId) return <MemberRecordFlow memberId={memberId} />;
   return (
     <Screen {...RECORD_HEADER} overline="Choose a member" isScrollable={false}>
       <MemberList onSelect={setMemberId} />

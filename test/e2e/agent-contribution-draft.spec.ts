@@ -1,0 +1,47 @@
+import { enterContribution, pressButton, restartApp, signInAgent } from './support/agent';
+import { expect, test } from './support/fixtures';
+
+const MEMBER = 'Ada Okafor';
+const BANNER_TEXT = 'A contribution for Ada Okafor is not recorded yet.';
+
+function readReferenceLabel(page) {
+  return page
+    .getByRole('group', { name: /^Reference: / })
+    .first()
+    .getAttribute('aria-label');
+}
+
+async function reopenInterruptedForm(page, stack) {
+  await signInAgent(page, stack);
+  await enterContribution(page, MEMBER, '5000');
+  const referenceLabel = await readReferenceLabel(page);
+  await restartApp(page);
+  await pressButton(page, 'Finish');
+  return referenceLabel;
+}
+
+test('an unrecorded form keeps its reference and amount across a restart', async ({
+  page,
+  stack,
+}) => {
+  const referenceLabel = await reopenInterruptedForm(page, stack);
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('5,000');
+  expect(await readReferenceLabel(page)).toBe(referenceLabel);
+});
+
+test('recording the form removes it from the Dashboard', async ({ page, stack }) => {
+  await reopenInterruptedForm(page, stack);
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Record');
+  await pressButton(page, 'Done');
+  await page.waitForURL(/dashboard$/);
+  await expect(page.getByText(BANNER_TEXT)).toHaveCount(0);
+});
+
+test('discarding the form removes it from the Dashboard', async ({ page, stack }) => {
+  await reopenInterruptedForm(page, stack);
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+  await page.waitForURL(/dashboard$/);
+  await expect(page.getByText(BANNER_TEXT)).toHaveCount(0);
+});
