@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { childSchema, handoverSchema } from '../api/children';
+import { childDetailsSchema, childSchema, handoverSchema } from '../api/children';
 import { defineEndpoint } from '../endpoint';
 import {
   createPageSchema,
@@ -33,10 +33,22 @@ const handoverReviewSchema = handoverSchema.extend({
 });
 export type HandoverReview = z.infer<typeof handoverReviewSchema>;
 
+export const childCorrectionSchema = childDetailsSchema.extend({ reason: reasonInputSchema });
+export type ChildCorrection = z.output<typeof childCorrectionSchema>;
+
 const access = ['administrator'] as const;
 const params = z.object({ handoverId: idSchema });
 
 export const staffChildrenApi = {
+  correctChild: defineEndpoint({
+    method: 'PUT',
+    path: '/staff/members/:memberId/children/:childId',
+    summary: "Correct a child's name or birth date",
+    access,
+    params: z.object({ memberId: idSchema, childId: idSchema }),
+    body: childCorrectionSchema,
+    response: emptySchema,
+  }),
   listHandovers: defineEndpoint({
     method: 'GET',
     path: '/staff/handovers',

@@ -32,7 +32,9 @@ const memberRecordSchema = memberSummarySchema.extend({
   dateOfBirth: dateSchema.nullable(),
   pensionNumber: z.string().nullable(),
   retiredAt: instantSchema.nullable(),
-  accounts: z.array(accountSchema.extend({ isClosed: z.boolean() })),
+  accounts: z.array(
+    accountSchema.extend({ isClosed: z.boolean(), childDateOfBirth: dateSchema.nullable() }),
+  ),
 });
 export type MemberRecord = z.infer<typeof memberRecordSchema>;
 

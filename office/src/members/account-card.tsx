@@ -8,6 +8,7 @@ import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { staffMembersApi, type MemberRecord } from '@rumbu/contract/staff/members';
 import type { ReactNode } from 'react';
 import { callApi } from '../api';
+import { ChildCorrectionDialog } from '../children/correction-dialog';
 import { ReverseTransactionButton } from '../finance/reverse-transaction-button';
 import { Card, Figures, PagedTable, StatusLabel, TwoLine, type Column } from '../kit';
 
@@ -52,6 +53,20 @@ interface AccountCardProps {
   account: MemberRecord['accounts'][number];
 }
 
+function AccountActions({ memberId, account }: AccountCardProps): ReactNode {
+  const { childId, childName, childDateOfBirth } = account;
+  if (account.isClosed) return <StatusLabel label="Closed" />;
+  if (!childId || !childName || !childDateOfBirth) return null;
+  return (
+    <ChildCorrectionDialog
+      memberId={memberId}
+      childId={childId}
+      fullName={childName}
+      dateOfBirth={childDateOfBirth}
+    />
+  );
+}
+
 export function AccountCard({ memberId, account }: AccountCardProps): ReactNode {
   const query = createPagedQuery([staffMembersApi.listTransactions.path, account.id], (cursor) =>
     callApi(staffMembersApi.listTransactions, {
@@ -63,7 +78,7 @@ export function AccountCard({ memberId, account }: AccountCardProps): ReactNode 
     <Card
       title={account.childName ? `Child's account: ${account.childName}` : 'Pension account'}
       description={`${account.pfaName}, at the price of ${formatDate(account.priceDate)}`}
-      actions={account.isClosed && <StatusLabel label="Closed" />}
+      actions={<AccountActions memberId={memberId} account={account} />}
     >
       <Figures
         items={[

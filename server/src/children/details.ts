@@ -10,14 +10,17 @@ import { getChild, listChildren } from './records';
 
 export const MAX_CHILDREN = 30;
 
+export function assertNotFutureDate(dateOfBirth: string, today: string): void {
+  if (dateOfBirth <= today) return;
+  const message = 'The date of birth is in the future.';
+  throw new RefusalError('future_birth_date', message, { field: 'dateOfBirth' });
+}
+
 function assertUnderAge(dateOfBirth: string, today: string): void {
-  const options = { field: 'dateOfBirth' };
-  if (dateOfBirth > today) {
-    throw new RefusalError('future_birth_date', 'The date of birth is in the future.', options);
-  }
+  assertNotFutureDate(dateOfBirth, today);
   if (getAge(dateOfBirth, today) >= ADULT_AGE) {
     const message = `A child must be under ${ADULT_AGE}. An adult can register as a member.`;
-    throw new RefusalError('child_is_adult', message, options);
+    throw new RefusalError('child_is_adult', message, { field: 'dateOfBirth' });
   }
 }
 
@@ -27,6 +30,17 @@ function findSameChild(children: readonly Child[], details: ChildDetails): Child
       dateOfBirth === details.dateOfBirth &&
       normalizeForSearch(fullName) === normalizeForSearch(details.fullName),
   );
+}
+
+export async function assertDistinctFromSiblings(
+  scope: TransactionScope,
+  parentId: string,
+  { childId, ...details }: ChildDetails & { childId: string },
+): Promise<void> {
+  const siblings = (await listChildren(scope, parentId)).filter(({ id }) => id !== childId);
+  if (!findSameChild(siblings, details)) return;
+  const message = 'A child with this name and date of birth has already been added.';
+  throw new ConflictError('child_exists', message, { field: 'fullName' });
 }
 
 /** Opens the child's account. Returns the existing child when the parent has already added them. */
@@ -67,10 +81,6 @@ export async function updateChild(
     throw new ConflictError('child_locked', "This child's details can no longer be changed.");
   }
   assertUnderAge(details.dateOfBirth, getToday(scope));
-  const siblings = (await listChildren(scope, parentId)).filter(({ id }) => id !== childId);
-  if (findSameChild(siblings, details)) {
-    const message = 'You have already added a child with this name and date of birth.';
-    throw new ConflictError('child_exists', message, { field: 'fullName' });
-  }
+  await assertDistinctFromSiblings(scope, parentId, { childId, ...details });
   await scope.db.updateTable('children').set(details).where('id', '=', childId).execute();
 }

@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { runInTransaction, type Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
 import { enforceRateLimit } from '../security/rate-limit';
+import { correctChild } from './correction';
 import { addChild, updateChild } from './details';
 import { completeHandover, rejectHandover } from './handover-decisions';
 import { getHandoverReview, listRequestedHandovers } from './handover-queue';
@@ -43,6 +44,11 @@ export function registerChildRoutes(app: FastifyInstance, dependencies: Dependen
 }
 
 export function registerStaffChildRoutes(app: FastifyInstance, dependencies: Dependencies): void {
+  registerRoute(app, staffChildrenApi.correctChild, async ({ actor, params, body }) => {
+    await runInTransaction(dependencies, (scope) => correctChild(scope, actor, params, body));
+    return {};
+  });
+
   registerRoute(app, staffChildrenApi.listHandovers, ({ query }) =>
     listRequestedHandovers(dependencies.db, query),
   );

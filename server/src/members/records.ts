@@ -28,7 +28,7 @@ export async function getMemberRecord(db: Database, member: User): Promise<Membe
     .selectFrom('accountValues')
     .leftJoin('children', 'children.id', 'accountValues.childId')
     .selectAll('accountValues')
-    .select('children.fullName as childName')
+    .select(['children.fullName as childName', 'children.dateOfBirth as childDateOfBirth'])
     .where('ownerUserId', '=', member.id)
     .orderBy('children.createdAt', (order) => order.asc().nullsFirst())
     .execute();
