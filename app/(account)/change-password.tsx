@@ -3,19 +3,22 @@ import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
 import {
   CredentialFormScreen,
-  finishCredentialChange,
+  reportCredentialChange,
 } from '@/components/auth/credential-form-screen';
 import { NewPasswordField } from '@/components/auth/new-password-field';
 import { PasswordField } from '@/components/ui';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { changePassword } from '@/services/auth';
 
 export default function ChangePasswordScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
   const form = useSchemaForm({
     schema: changePasswordSchema,
     initialValues: { currentPassword: '', newPassword: '' },
     async onSubmit(change) {
       await changePassword(change);
-      finishCredentialChange('password');
+      reportCredentialChange('password');
+      closeScreen();
     },
   });
   return (

@@ -3,10 +3,11 @@ import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
 import {
   CredentialFormScreen,
-  finishCredentialChange,
+  reportCredentialChange,
 } from '@/components/auth/credential-form-screen';
 import { PinField } from '@/components/auth/pin-field';
 import { useSession } from '@/contexts/session';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 
 const formSchema = changePinSchema
   .extend({ repeatedPin: pinSchema })
@@ -17,12 +18,14 @@ const formSchema = changePinSchema
 
 export default function ChangePinScreen(): ReactNode {
   const { changePin } = useSession();
+  const closeScreen = useCloseScreen();
   const form = useSchemaForm({
     schema: formSchema,
     initialValues: { pin: '', newPin: '', repeatedPin: '' },
     async onSubmit({ pin, newPin }) {
       await changePin({ pin, newPin });
-      finishCredentialChange('PIN');
+      reportCredentialChange('PIN');
+      closeScreen();
     },
   });
   return (

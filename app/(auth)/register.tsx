@@ -7,7 +7,8 @@ import { ConsentField } from '@/components/auth/consent-field';
 import { NewPasswordField } from '@/components/auth/new-password-field';
 import { PersonalDetailsFields } from '@/components/auth/personal-details-fields';
 import { DiscardGuard } from '@/components/common/discard-guard';
-import { Button, ErrorBanner, IconDisc, Text, TextField } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { IconDisc, Text, TextField } from '@/components/ui';
 import { startRegistration } from '@/services/auth';
 import { goBack } from '@/utils/navigation';
 
@@ -41,13 +42,7 @@ export default function RegisterScreen(): ReactNode {
             : 'Correct the marked details to continue.'}
         </Text>
       )}
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button
-        label="Create account"
-        size="large"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label="Create account" size="large" />
     </>
   );
 

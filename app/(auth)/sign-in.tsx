@@ -5,8 +5,9 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { AuthScreen } from '@/components/auth/auth-screen';
 import { CodeStep, type EmailChallenge } from '@/components/auth/code-step';
+import { SubmitButton } from '@/components/common/submit-button';
 import { Wordmark } from '@/components/common/wordmark';
-import { Banner, Button, EmailField, ErrorBanner, PasswordField, Text } from '@/components/ui';
+import { Banner, Button, EmailField, PasswordField, Text } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useSession } from '@/contexts/session';
 import { startSignIn } from '@/services/auth';
@@ -52,8 +53,7 @@ export default function SignInScreen(): ReactNode {
         style={styles.forgotPassword}
         onPress={() => router.push('/forgot-password')}
       />
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button label="Sign in" size="large" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Sign in" size="large" />
       <Button
         label="Create an account"
         variant="outline"

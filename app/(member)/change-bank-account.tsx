@@ -3,23 +3,23 @@ import { bankAccountChangeSchema } from '@rumbu/contract/api/bank-accounts';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
 import { PinField } from '@/components/auth/pin-field';
-import { DiscardGuard } from '@/components/common/discard-guard';
+import { FormScreen } from '@/components/common/form-screen';
 import { QueryView } from '@/components/common/query-view';
-import { Screen } from '@/components/common/screen';
 import { BankAccountFields } from '@/components/kyc/bank-account-fields';
-import { Banner, Button, ErrorBanner } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { useCurrentUser } from '@/contexts/session';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { changeBankAccount } from '@/services/bank-accounts';
 import { referenceDataQuery } from '@/services/reference-data';
 import { policyQuery } from '@/services/system';
-import { goBack } from '@/utils/navigation';
 
 export default function ChangeBankAccountScreen(): ReactNode {
   const referenceData = useScreenQuery(referenceDataQuery);
   const holdHours = useScreenQuery(policyQuery).data?.securityHoldHours;
   const holdNotice = holdHours ? `, and for at least ${formatCount(holdHours, 'hour')}` : '';
+  const closeScreen = useCloseScreen();
   const form = useSchemaForm({
     schema: bankAccountChangeSchema,
     initialValues: {
@@ -31,24 +31,15 @@ export default function ChangeBankAccountScreen(): ReactNode {
     async onSubmit(change) {
       await changeBankAccount(change);
       await invalidateServerData();
-      goBack();
+      closeScreen();
     },
   });
   return (
-    <Screen
+    <FormScreen
       overline="Withdrawals"
       title="Change bank account"
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-          <Button
-            label="Save bank account"
-            size="large"
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      form={form}
+      submitLabel="Save bank account"
     >
       <Banner
         icon="shield"
@@ -62,7 +53,6 @@ export default function ChangeBankAccountScreen(): ReactNode {
           </>
         )}
       </QueryView>
-      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
-    </Screen>
+    </FormScreen>
   );
 }

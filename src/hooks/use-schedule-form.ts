@@ -14,7 +14,7 @@ import type * as z from 'zod';
 import { showNotice } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { saveSchedule } from '@/services/schedules';
-import { goBack } from '@/utils/navigation';
+import { useCloseScreen } from './use-close-screen';
 import { usePaymentFlow, type PaymentFlow } from './use-payment-flow';
 
 /** A null `cardId` is a new card, which is saved by paying one instalment with it. */
@@ -53,6 +53,7 @@ export function useScheduleForm({
   const [scheduleId] = useState(() => schedule?.id ?? randomUUID());
   const [hasSentInstalment, setHasSentInstalment] = useState(false);
   const flow = usePaymentFlow();
+  const closeScreen = useCloseScreen();
   const form = useSchemaForm({
     schema: createFormSchema(today, schedule),
     initialValues,
@@ -66,7 +67,7 @@ export function useScheduleForm({
       await saveSchedule(scheduleId, { ...input, cardId });
       await invalidateServerData();
       showNotice('Schedule saved');
-      goBack();
+      closeScreen();
     },
   });
 

@@ -2,7 +2,8 @@ import { codeFormSchema, type Challenge } from '@rumbu/contract/api/auth';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@rumbu/contract/rules/sign-in';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Button, ErrorBanner, IconDisc } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { IconDisc } from '@/components/ui';
 import { useSession } from '@/contexts/session';
 import { verifyCode } from '@/services/auth';
 import { AuthScreen } from './auth-screen';
@@ -43,8 +44,7 @@ export function CodeStep({ challenge, isNewMember = false, onBack }: CodeStepPro
       onBack={onBack}
     >
       <CodeField {...codeField} onSubmitEditing={form.submitForm} />
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button label="Continue" size="large" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Continue" size="large" />
       <ResendCodeButton
         challengeToken={challengeToken}
         codeError={codeField.error}

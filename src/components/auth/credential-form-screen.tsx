@@ -1,10 +1,8 @@
 import type { SchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { DiscardGuard } from '@/components/common/discard-guard';
-import { Screen } from '@/components/common/screen';
-import { Banner, Button, Card, ErrorBanner, showNotice } from '@/components/ui';
+import { FormScreen } from '@/components/common/form-screen';
+import { Banner, Card, showNotice } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
-import { goBack } from '@/utils/navigation';
 
 type Credential = 'PIN' | 'password';
 
@@ -13,10 +11,9 @@ interface CredentialFormScreenProps extends PropsWithChildren {
   form: Pick<SchemaForm<unknown>, 'isDirty' | 'isSubmitting' | 'submitError' | 'submitForm'>;
 }
 
-export function finishCredentialChange(credential: Credential): void {
+export function reportCredentialChange(credential: Credential): void {
   showNotice(`Your ${credential} was changed`);
   void invalidateServerData();
-  goBack();
 }
 
 /** The frame of Change PIN and Change password. */
@@ -25,22 +22,15 @@ export function CredentialFormScreen({
   form,
   children,
 }: CredentialFormScreenProps): ReactNode {
-  const footer = (
-    <>
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button
-        label={`Save new ${credential}`}
-        size="large"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
-  );
   return (
-    <Screen overline="Security" title={`Change ${credential}`} footer={footer}>
-      <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
+    <FormScreen
+      overline="Security"
+      title={`Change ${credential}`}
+      form={form}
+      submitLabel={`Save new ${credential}`}
+    >
       <Card>{children}</Card>
       <Banner icon="shield" message="Saving signs out your other devices." />
-    </Screen>
+    </FormScreen>
   );
 }

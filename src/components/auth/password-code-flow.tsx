@@ -1,7 +1,8 @@
 import { passwordCodeRequestSchema } from '@rumbu/contract/api/auth';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Button, EmailField, ErrorBanner, IconDisc, type IconName } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { EmailField, IconDisc, type IconName } from '@/components/ui';
 import { requestPasswordCode } from '@/services/auth';
 import { goBack } from '@/utils/navigation';
 import { AuthScreen } from './auth-screen';
@@ -34,8 +35,7 @@ export function PasswordCodeFlow({ icon, children, ...text }: PasswordCodeFlowPr
         {...form.bindField('email')}
       />
       {children}
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button label="Send code" size="large" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Send code" size="large" />
     </AuthScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { setPasswordFormSchema } from '@rumbu/contract/api/auth';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
-import { Button, ErrorBanner, IconDisc } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { IconDisc } from '@/components/ui';
 import { useSession } from '@/contexts/session';
 import { setPassword } from '@/services/auth';
 import { AuthScreen } from './auth-screen';
@@ -36,13 +37,7 @@ export function SetPasswordStep({ challenge, onBack }: SetPasswordStepProps): Re
         {...form.bindField('password')}
         onSubmitEditing={form.submitForm}
       />
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button
-        label="Save password"
-        size="large"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} label="Save password" size="large" />
       <ResendCodeButton
         challengeToken={challenge.challengeToken}
         codeError={codeField.error}

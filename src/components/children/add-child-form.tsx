@@ -1,13 +1,13 @@
 import { newChildSchema, type NewChild } from '@rumbu/contract/api/children';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import * as z from 'zod';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
+import { SubmitButton } from '@/components/common/submit-button';
 import { PfaField } from '@/components/kyc/pfa-field';
 import { PhotoField } from '@/components/kyc/photo-field';
-import { Button, ErrorBanner } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { useDevice } from '@/contexts/device';
 import type { FormDraft } from '@/hooks/use-form-draft';
@@ -35,6 +35,7 @@ interface AddChildFormProps {
 
 export function AddChildForm({ draft, initialValues }: AddChildFormProps): ReactNode {
   const { files } = useDevice();
+  const navigation = useNavigation();
   const referenceData = useScreenQuery(referenceDataQuery);
   const form = useSchemaForm({
     schema: addChildFormSchema,
@@ -44,7 +45,7 @@ export function AddChildForm({ draft, initialValues }: AddChildFormProps): React
       await startCertificateUpload(files, childId, certificate);
       await draft.clearValues();
       void invalidateServerData();
-      router.replace({ pathname: '/child', params: { childId } });
+      if (navigation.isFocused()) router.replace({ pathname: '/child', params: { childId } });
     },
   });
   const { values } = form;
@@ -56,17 +57,7 @@ export function AddChildForm({ draft, initialValues }: AddChildFormProps): React
   return (
     <Screen
       {...ADD_CHILD_HEADER}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-          <Button
-            label="Open account"
-            size="large"
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Open account" size="large" />}
     >
       <ChildDetailsFields bindField={form.bindField} />
       <PhotoField {...form.bindField('certificate')} kind="birthCert" recoveryKey={draft.id} />

@@ -2,7 +2,8 @@ import { ADULT_AGE, formatDate } from '@rumbu/contract';
 import { handoverRequestSchema, type Child } from '@rumbu/contract/api/children';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
-import { Banner, Button, Card, ErrorBanner, Text, TextField } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { Banner, Card, Text, TextField } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { requestHandover } from '@/services/children';
 
@@ -36,8 +37,7 @@ function HandoverForm({ child }: { child: Child }): ReactNode {
         autoCorrect={false}
         onSubmitEditing={form.submitForm}
       />
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button label="Request handover" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Request handover" />
     </Card>
   );
 }

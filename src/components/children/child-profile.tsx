@@ -2,7 +2,8 @@ import { formatDate } from '@rumbu/contract';
 import { childDetailsSchema, type Child } from '@rumbu/contract/api/children';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, DetailList, Dialog, ErrorBanner, Section } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { Button, Card, DetailList, Dialog, Section } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { updateChild } from '@/services/children';
 import { ChildDetailsFields } from './child-details-fields';
@@ -24,8 +25,7 @@ function EditChildDialog({ child, onClose }: { child: Child; onClose: () => void
       onClose={onClose}
     >
       <ChildDetailsFields bindField={form.bindField} />
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button label="Save" isBusy={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitButton form={form} label="Save" />
       <Button label="Cancel" variant="grey" onPress={onClose} />
     </Dialog>
   );

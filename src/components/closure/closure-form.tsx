@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { DiscardGuard } from '@/components/common/discard-guard';
 import type { PageHeaderProps } from '@/components/common/page-header';
 import { Screen } from '@/components/common/screen';
-import { Banner, Button, Card, ErrorBanner, Text, TextField } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { Banner, Card, Text, TextField } from '@/components/ui';
 import { requestClosure } from '@/services/closure';
 import { ClosureBlockers } from './closure-blockers';
 
@@ -22,16 +23,7 @@ export function ClosureForm({
   });
   const declineReason = status.latestRequest?.declineReason;
   const footer = (
-    <>
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button
-        label="Ask to close my account"
-        tone="danger"
-        size="large"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
+    <SubmitButton form={form} label="Ask to close my account" tone="danger" size="large" />
   );
   return (
     <Screen {...header} footer={footer}>

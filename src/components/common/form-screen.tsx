@@ -1,8 +1,8 @@
 import type { SchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
-import { Button, ErrorBanner } from '@/components/ui';
 import { DiscardGuard } from './discard-guard';
 import { Screen, type ScreenProps } from './screen';
+import { SubmitButton } from './submit-button';
 
 interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
   form: Pick<SchemaForm<unknown>, 'isDirty' | 'isSubmitting' | 'submitError' | 'submitForm'>;
@@ -16,17 +16,7 @@ export function FormScreen({
   children,
   ...screenProps
 }: FormScreenProps): ReactNode {
-  const footer = (
-    <>
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button
-        label={submitLabel}
-        size="large"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={submitLabel} size="large" />;
   return (
     <Screen {...screenProps} footer={footer}>
       <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />

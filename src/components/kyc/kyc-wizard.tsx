@@ -3,8 +3,9 @@ import type { KycOverview } from '@rumbu/contract/api/kyc';
 import type { ReactNode } from 'react';
 import { LoadingView, QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
+import { SubmitButton } from '@/components/common/submit-button';
 import { UploadProgress } from '@/components/documents/upload-progress';
-import { Banner, Button, ErrorBanner, IconButton, ProgressMeter } from '@/components/ui';
+import { Banner, IconButton, ProgressMeter } from '@/components/ui';
 import { useCurrentUser } from '@/contexts/session';
 import { useSavedValues } from '@/hooks/use-form-draft';
 import { useKycDraft, useKycForm } from '@/hooks/use-kyc-form';
@@ -42,12 +43,10 @@ function KycStepScreen({
               fraction={progress.fraction}
             />
           )}
-          <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-          <Button
+          <SubmitButton
+            form={form}
             label={stepIndex === stepCount - 1 ? 'Send for review' : 'Continue'}
             size="large"
-            isBusy={form.isSubmitting}
-            onPress={form.submitForm}
           />
         </>
       }

@@ -2,7 +2,8 @@ import { invitationSchema, MAX_INVITATIONS_PER_DAY } from '@rumbu/contract/api/r
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
 import { DiscardGuard } from '@/components/common/discard-guard';
-import { Button, Card, EmailField, ErrorBanner, showNotice } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { Card, EmailField, showNotice } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { inviteFriend } from '@/services/referrals';
 
@@ -27,14 +28,7 @@ export function InvitationForm(): ReactNode {
         returnKeyType="send"
         onSubmitEditing={form.submitForm}
       />
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button
-        variant="outline"
-        icon="send"
-        label="Send invitation"
-        isBusy={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton form={form} variant="outline" icon="send" label="Send invitation" />
       <DiscardGuard hasUnsavedChanges={form.isDirty && !form.isSubmitting} />
     </Card>
   );

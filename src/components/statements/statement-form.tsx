@@ -11,7 +11,8 @@ import * as z from 'zod';
 import { AccountField } from '@/components/common/account-field';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { Button, CalendarField, ErrorBanner, Section, SelectField, Text } from '@/components/ui';
+import { SubmitButton } from '@/components/common/submit-button';
+import { CalendarField, Section, SelectField, Text } from '@/components/ui';
 import { useDevice } from '@/contexts/device';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createStatementSummaryQuery, fetchStatement } from '@/services/statements';
@@ -59,17 +60,13 @@ export function StatementForm({ accounts, initialAccountId }: StatementFormProps
   });
 
   const footer = (
-    <>
-      <ErrorBanner error={form.submitError} onRetry={form.submitForm} />
-      <Button
-        size="large"
-        icon="download"
-        label="Download PDF"
-        isBusy={form.isSubmitting}
-        isDisabled={(summaryQuery.data?.rowCount ?? 0) > MAX_STATEMENT_ROWS}
-        onPress={form.submitForm}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      size="large"
+      icon="download"
+      label="Download PDF"
+      isDisabled={(summaryQuery.data?.rowCount ?? 0) > MAX_STATEMENT_ROWS}
+    />
   );
   return (
     <Screen {...STATEMENTS_HEADER} footer={footer}>

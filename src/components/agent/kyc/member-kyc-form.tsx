@@ -1,15 +1,15 @@
 import { kycSubmissionSchema } from '@rumbu/contract/api/kyc';
 import { useSchemaForm } from '@rumbu/contract/react/use-schema-form';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { FormScreen } from '@/components/common/form-screen';
 import { NationalIdField } from '@/components/kyc/national-id-field';
 import { PhotoField } from '@/components/kyc/photo-field';
 import { Banner, showNotice } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { useDevice } from '@/contexts/device';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { deletePhotos, type KycPhotos } from '@/offline/agent/photos';
 import { submitMemberKyc, type MemberKyc } from '@/services/agent-members';
-import { goBack } from '@/utils/navigation';
 import { BankAndPfaFields } from '../registration/bank-and-pfa-fields';
 
 export const KYC_FORM_TITLE = 'KYC details';
@@ -23,6 +23,8 @@ export function MemberKycForm({ memberId, kyc }: { memberId: string; kyc: Member
   const { files } = useDevice();
   const { submission: previous, rejectReason } = kyc;
   const [newPhotos, setNewPhotos] = useState<KycPhotos>({ idPhoto: null, selfie: null });
+  const pendingRequest = useRef<Promise<void>>(undefined);
+  const closeScreen = useCloseScreen();
   const form = useSchemaForm({
     schema: kycSubmissionSchema,
     initialValues: {
@@ -35,14 +37,18 @@ export function MemberKycForm({ memberId, kyc }: { memberId: string; kyc: Member
       pfaId: previous?.pfaId ?? '',
     },
     async onSubmit(submission) {
-      await submitMemberKyc(files, { memberId, submission, newPhotos });
+      pendingRequest.current = submitMemberKyc(files, { memberId, submission, newPhotos });
+      await pendingRequest.current;
       void invalidateServerData();
       showNotice('KYC sent for review');
-      goBack();
+      closeScreen();
     },
   });
 
-  const deleteNewPhotos = useEffectEvent(() => void deletePhotos(files, newPhotos));
+  // An upload continues after the screen closes, and reads the photos until it ends.
+  const deleteNewPhotos = useEffectEvent(() => {
+    void Promise.allSettled([pendingRequest.current]).then(() => deletePhotos(files, newPhotos));
+  });
   useEffect(() => () => deleteNewPhotos(), []);
 
   return (

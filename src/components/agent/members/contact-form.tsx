@@ -5,12 +5,13 @@ import type { ReactNode } from 'react';
 import { FormScreen } from '@/components/common/form-screen';
 import { EmailField, showNotice, TextField } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
+import { useCloseScreen } from '@/hooks/use-close-screen';
 import { correctContactDetails } from '@/services/agent-members';
-import { goBack } from '@/utils/navigation';
 
 export const CONTACT_FORM_TITLE = 'Contact details';
 
 export function ContactForm({ member }: { member: MemberDetail }): ReactNode {
+  const closeScreen = useCloseScreen();
   const form = useSchemaForm({
     schema: contactDetailsSchema,
     initialValues: { email: member.activationEmail ?? '', phone: formatPhone(member.phone ?? '') },
@@ -18,7 +19,7 @@ export function ContactForm({ member }: { member: MemberDetail }): ReactNode {
       await correctContactDetails(member.id, contactDetails);
       void invalidateServerData();
       showNotice('Contact details saved');
-      goBack();
+      closeScreen();
     },
   });
   return (
