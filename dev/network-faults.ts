@@ -13,7 +13,7 @@ export interface NetworkFaults {
   cutsUploadsHalfway: boolean;
 }
 
-function cutConnection(request: FastifyRequest): void {
+function destroyConnection(request: FastifyRequest): void {
   // A partial reply, because browsers silently resend a request that got no bytes back.
   request.raw.socket.end(
     'HTTP/1.1 200 OK\r\naccess-control-allow-origin: *\r\nconnection: close\r\ncontent-length: 2\r\n\r\n{',
@@ -55,11 +55,12 @@ export function addNetworkFaults(app: FastifyInstance): NetworkFaults {
     if (!isLost) return;
     reply.hijack();
     request.raw.resume();
-    cutConnection(request);
+    destroyConnection(request);
   });
   // Also covers a 401, which the server's own onRequest hook sends before the one above runs.
   app.addHook('onSend', async (request) => {
-    if (isUnreachable(request) || consumeFault('dropsNextReply', request)) cutConnection(request);
+    if (isUnreachable(request) || consumeFault('dropsNextReply', request))
+      destroyConnection(request);
   });
   return faults;
 }

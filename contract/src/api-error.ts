@@ -33,6 +33,10 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorCode(error: unknown, code: string): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** An error raised on the client whose `message` is written for the user. */
 export class UserFacingError extends Error {
   override readonly name = 'UserFacingError';

@@ -37,7 +37,7 @@ export function useRequestJournal<Body>(operation: string): RequestJournalState<
   );
   useEffect(() => void reloadRequest(), [reloadRequest]);
 
-  async function reloadAfter<Result>(action: Promise<Result>): Promise<Result> {
+  async function reloadRequestAfter<Result>(action: Promise<Result>): Promise<Result> {
     try {
       return await action;
     } finally {
@@ -47,7 +47,7 @@ export function useRequestJournal<Body>(operation: string): RequestJournalState<
 
   return {
     unresolvedRequest,
-    sendRequest: (body, transmit) => reloadAfter(journal.sendRequest(body, transmit)),
-    cancelRequest: () => reloadAfter(journal.cancelRequest()),
+    sendRequest: (body, transmit) => reloadRequestAfter(journal.sendRequest(body, transmit)),
+    cancelRequest: () => reloadRequestAfter(journal.cancelRequest()),
   };
 }

@@ -1,7 +1,7 @@
 import { ApiError, UserFacingError } from '@rumbu/contract';
 import { idempotencyApi, type VoidResult } from '@rumbu/contract/api/idempotency';
 import type { ApiClient } from '@rumbu/contract/client';
-import type { KeyValueStorage } from './storage';
+import { throwStorageError, type KeyValueStorage } from './storage';
 
 /** A money request whose outcome this device has not learned. `body` never holds a PIN. */
 export interface UnresolvedRequest<Body> {
@@ -47,14 +47,12 @@ export function createRequestJournal<Body>(options: RequestJournalOptions): Requ
     if (JSON.stringify(request.body) !== JSON.stringify(body)) {
       throw new UserFacingError('Retry or cancel your earlier request first.');
     }
-    await storage.setItem(storageKey, JSON.stringify(request)).catch(() => {
-      throw new UserFacingError('Your phone could not save this. Free some space and try again.');
-    });
+    await storage.setItem(storageKey, JSON.stringify(request)).catch(throwStorageError);
     return request;
   }
 
   /** Compares the key, because a late reply must not free the key of a newer request. */
-  async function freeKey({ idempotencyKey }: UnresolvedRequest<Body>): Promise<void> {
+  async function releaseKey({ idempotencyKey }: UnresolvedRequest<Body>): Promise<void> {
     try {
       const stored = await loadRequest();
       if (stored?.idempotencyKey === idempotencyKey) await storage.removeItem(storageKey);
@@ -69,10 +67,10 @@ export function createRequestJournal<Body>(options: RequestJournalOptions): Requ
   ): Promise<Result> {
     try {
       const result = await response;
-      await freeKey(request);
+      await releaseKey(request);
       return result;
     } catch (error) {
-      if (error instanceof ApiError && error.recorded) await freeKey(request);
+      if (error instanceof ApiError && error.recorded) await releaseKey(request);
       throw error;
     }
   }
@@ -95,7 +93,7 @@ export function createRequestJournal<Body>(options: RequestJournalOptions): Requ
       const result = await callApi(idempotencyApi.voidKey, {
         params: { key: request.idempotencyKey },
       });
-      await freeKey(request);
+      await releaseKey(request);
       return result;
     },
   };

@@ -1,3 +1,5 @@
+import { UserFacingError } from '@rumbu/contract';
+
 /** The part of AsyncStorage that offline code uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
@@ -6,4 +8,8 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export function throwStorageError(): never {
+  throw new UserFacingError('Your phone could not save this. Free some space and try again.');
 }

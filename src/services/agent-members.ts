@@ -1,4 +1,4 @@
-import { ApiError, type EndpointResponse, type KycStatus, type Page } from '@rumbu/contract';
+import { hasErrorCode, type EndpointResponse, type KycStatus, type Page } from '@rumbu/contract';
 import {
   agentMembersApi,
   type AssignedMember,
@@ -20,7 +20,7 @@ import { callApi, createQuery } from './api';
 export type MemberKyc = EndpointResponse<typeof agentMembersApi.getMemberKyc>;
 
 export function isMemberUnassigned(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'not_found';
+  return hasErrorCode(error, 'not_found');
 }
 
 export function createMemberListQuery(search: string): PagedQuery<Page<AssignedMember>> {

@@ -1,4 +1,4 @@
-import { ApiError } from '@rumbu/contract';
+import { hasErrorCode } from '@rumbu/contract';
 import { kycApi, type KycSubmission } from '@rumbu/contract/api/kyc';
 import { callApi, createQuery } from './api';
 
@@ -9,7 +9,7 @@ export async function submitKyc(submission: KycSubmission): Promise<void> {
     await callApi(kycApi.submitKyc, { body: submission });
   } catch (error) {
     // An earlier attempt took effect, and its reply was lost.
-    const isRepeat = error instanceof ApiError && error.code === 'kyc_already_submitted';
+    const isRepeat = hasErrorCode(error, 'kyc_already_submitted');
     if (!isRepeat) throw error;
   }
 }

@@ -1,11 +1,10 @@
-import { ApiError } from '@rumbu/contract';
+import { ApiError, hasErrorCode } from '@rumbu/contract';
 import { authApi } from '@rumbu/contract/api/auth';
 import type { ApiMiddleware } from '@rumbu/contract/client';
 import { ACCESS_TOKEN_MINUTES } from '@rumbu/contract/rules/sign-in';
 import {
   clearSession,
   getCurrentSession,
-  hasErrorCode,
   lockSession,
   saveSession,
   updateState,

@@ -1,6 +1,6 @@
-import { UserFacingError } from '@rumbu/contract';
+import { hasErrorCode, UserFacingError } from '@rumbu/contract';
 import { authApi } from '@rumbu/contract/api/auth';
-import { getCurrentSession, hasErrorCode, saveSession, type SessionCore } from './session-core';
+import { getCurrentSession, saveSession, type SessionCore } from './session-core';
 import { unlockSession } from './unlock';
 import { hashDeviceSecret } from './verifiers';
 

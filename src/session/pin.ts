@@ -1,17 +1,11 @@
-import { UserFacingError } from '@rumbu/contract';
+import { hasErrorCode, UserFacingError } from '@rumbu/contract';
 import { authApi, type PinChange } from '@rumbu/contract/api/auth';
 import {
   describeWrongPin,
   MAX_PIN_FAILURES,
   PIN_LOCKOUT_MESSAGE,
 } from '@rumbu/contract/rules/sign-in';
-import {
-  getCurrentSession,
-  hasErrorCode,
-  saveSession,
-  signOut,
-  type SessionCore,
-} from './session-core';
+import { getCurrentSession, saveSession, signOut, type SessionCore } from './session-core';
 import { unlockSession } from './unlock';
 import { createPinVerifier, isPinCorrect } from './verifiers';
 

@@ -68,10 +68,6 @@ export function createSessionCore(dependencies: SessionDependencies): SessionCor
   };
 }
 
-export function hasErrorCode(error: unknown, code: string): error is ApiError {
-  return error instanceof ApiError && error.code === code;
-}
-
 export function updateState({ store }: SessionCore, changes: Partial<SessionState>): void {
   store.setValue({ ...store.getValue(), ...changes });
 }

@@ -1,7 +1,7 @@
-import { ApiError } from '@rumbu/contract';
+import { ApiError, hasErrorCode } from '@rumbu/contract';
 import { authApi, type UnlockedSession } from '@rumbu/contract/api/auth';
 import { MAX_PIN_FAILURES, PIN_LOCKOUT_MESSAGE } from '@rumbu/contract/rules/sign-in';
-import { clearSession, hasErrorCode, signOut, updateState, type SessionCore } from './session-core';
+import { clearSession, signOut, updateState, type SessionCore } from './session-core';
 import type { StoredSession } from './stored-session';
 import { createPinVerifier } from './verifiers';
 

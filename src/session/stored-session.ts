@@ -1,5 +1,6 @@
 import { currentUserSchema } from '@rumbu/contract/api/auth';
 import * as z from 'zod';
+import { createKeyedMutex } from '@/utils/keyed-mutex';
 import type { SecretStore } from '../device/types';
 import type { KeyValueStorage } from '../offline/storage';
 import { pinVerifierSchema } from './verifiers';
@@ -37,13 +38,11 @@ export function createSessionRepository(
   secrets: SecretStore,
   storage: KeyValueStorage,
 ): SessionRepository {
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const runExclusively = createKeyedMutex();
 
   /** Keeps writes in order, so that a slow update cannot restore a deleted session. */
   function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = lastWrite.then(write);
-    lastWrite = result.catch(() => undefined);
-    return result;
+    return runExclusively(SESSION_KEY, write);
   }
 
   return {

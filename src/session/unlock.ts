@@ -1,9 +1,8 @@
-import { ApiError, UserFacingError } from '@rumbu/contract';
+import { ApiError, hasErrorCode, UserFacingError } from '@rumbu/contract';
 import { authApi, type UnlockProof } from '@rumbu/contract/api/auth';
 import {
   clearSession,
   getCurrentSession,
-  hasErrorCode,
   saveSession,
   updateState,
   type SessionCore,

@@ -14,7 +14,7 @@ async function createSaver(stack) {
   const params = { accountId: member.accountId };
   return {
     member,
-    contributeAt(instant, amount, options = {}) {
+    postContributionAt(instant, amount, options = {}) {
       stack.clock.setTime(instant);
       return postContribution(stack.dependencies, member.accountId, amount, options);
     },
@@ -30,9 +30,9 @@ for (const [period, previousStartDate] of [
   ['year', '2025-01-01'],
 ]) {
   test(`a payment at 00:30 Lagos time on 1 January opens a new ${period}`, async ({ stack }) => {
-    const { contributeAt, getChart } = await createSaver(stack);
-    await contributeAt('2025-12-31T23:30:00+01:00', '1000');
-    await contributeAt('2026-01-01T00:30:00+01:00', '2000');
+    const { postContributionAt, getChart } = await createSaver(stack);
+    await postContributionAt('2025-12-31T23:30:00+01:00', '1000');
+    await postContributionAt('2026-01-01T00:30:00+01:00', '2000');
     expect((await getChart(period)).totals.slice(-2)).toEqual([
       { startDate: previousStartDate, self: '1000.00', voluntary: '0.00' },
       { startDate: '2026-01-01', self: '2000.00', voluntary: '0.00' },
@@ -41,9 +41,9 @@ for (const [period, previousStartDate] of [
 }
 
 test('months without a contribution are included', async ({ stack }) => {
-  const { contributeAt, getChart } = await createSaver(stack);
-  await contributeAt('2026-01-15T12:00:00Z', '1000');
-  await contributeAt('2026-03-31T12:00:00Z', '2000.50', { type: 'voluntary' });
+  const { postContributionAt, getChart } = await createSaver(stack);
+  await postContributionAt('2026-01-15T12:00:00Z', '1000');
+  await postContributionAt('2026-03-31T12:00:00Z', '2000.50', { type: 'voluntary' });
   const { totals } = await getChart('month');
   expect(totals).toHaveLength(12);
   expect(totals.slice(-3)).toEqual([
@@ -54,8 +54,8 @@ test('months without a contribution are included', async ({ stack }) => {
 });
 
 test('a reversal lowers the month of the payment that it undoes', async ({ stack }) => {
-  const { contributeAt, getChart } = await createSaver(stack);
-  const { id: transactionId } = await contributeAt('2026-01-15T12:00:00Z', '5000');
+  const { postContributionAt, getChart } = await createSaver(stack);
+  const { id: transactionId } = await postContributionAt('2026-01-15T12:00:00Z', '5000');
   stack.clock.setTime('2026-02-15T12:00:00Z');
   await runInTransaction(stack.dependencies, (scope) =>
     reverseTransaction(scope, { transactionId, reason: 'Refund', amount: '1500.00' }),
@@ -65,9 +65,12 @@ test('a reversal lowers the month of the payment that it undoes', async ({ stack
 });
 
 test('rewards and withdrawals are not contributions', async ({ stack }) => {
-  const { member, contributeAt, getChart } = await createSaver(stack);
-  await contributeAt('2026-01-15T12:00:00Z', '5000');
-  await contributeAt('2026-01-16T12:00:00Z', '500', { kind: 'reward', contributionType: null });
+  const { member, postContributionAt, getChart } = await createSaver(stack);
+  await postContributionAt('2026-01-15T12:00:00Z', '5000');
+  await postContributionAt('2026-01-16T12:00:00Z', '500', {
+    kind: 'reward',
+    contributionType: null,
+  });
   await runInTransaction(stack.dependencies, (scope) =>
     postWithdrawal(scope, { accountId: member.accountId, amount: '900', sourceReference: 'Bank' }),
   );
@@ -76,8 +79,8 @@ test('rewards and withdrawals are not contributions', async ({ stack }) => {
 });
 
 test('an earlier page holds the months before the last twelve', async ({ stack }) => {
-  const { contributeAt, getChart } = await createSaver(stack);
-  await contributeAt('2025-03-31T12:00:00Z', '1000');
+  const { postContributionAt, getChart } = await createSaver(stack);
+  await postContributionAt('2025-03-31T12:00:00Z', '1000');
   stack.clock.setTime('2026-03-01T12:00:00Z');
   const earlierPage = await getChart('month', 1);
   expect((await getChart('month')).hasEarlierPage).toBe(true);
@@ -86,11 +89,11 @@ test('an earlier page holds the months before the last twelve', async ({ stack }
 });
 
 test('the value history prices the units held at each month end and today', async ({ stack }) => {
-  const { member, contributeAt, getValueHistory } = await createSaver(stack);
-  await contributeAt('2026-01-15T12:00:00Z', '1000');
+  const { member, postContributionAt, getValueHistory } = await createSaver(stack);
+  await postContributionAt('2026-01-15T12:00:00Z', '1000');
   stack.clock.setTime('2026-02-10T12:00:00Z');
   await publishTodaysPrice(stack.dependencies, member.pfaId, '1.2500');
-  await contributeAt('2026-03-01T00:30:00+01:00', '500');
+  await postContributionAt('2026-03-01T00:30:00+01:00', '500');
   expect((await getValueHistory()).valuations).toEqual([
     { date: '2026-01-31', value: '1000.00', netPaidIn: '1000.00' },
     { date: '2026-02-28', value: '1250.00', netPaidIn: '1000.00' },

@@ -31,7 +31,7 @@ async function createFamily(stack, childOptions = {}) {
   };
 }
 
-async function sweepAt(stack, instant) {
+async function runSweepAt(stack, instant) {
   stack.clock.setTime(instant);
   await processChildrenOfAge(stack.dependencies);
   await stack.runJobs();
@@ -106,7 +106,7 @@ test("the sweep at 18 pauses the child's schedules", async ({ stack }) => {
   const { parent, child, callApi } = await createFamily(stack, { dateOfBirth: '2012-06-16' });
   const cardId = await payAndSaveCard(stack, parent);
   await createSchedule(stack, parent, { cardId, accountId: child.account.id });
-  await sweepAt(stack, '2030-06-16T09:00:00Z');
+  await runSweepAt(stack, '2030-06-16T09:00:00Z');
   expect(await callApi(schedulesApi.listSchedules)).toMatchObject({
     schedules: [{ state: 'paused', pauseReason: 'Obi Okafor has turned 18.' }],
   });
@@ -114,9 +114,9 @@ test("the sweep at 18 pauses the child's schedules", async ({ stack }) => {
 
 test('the parent of a child born on 29 February is told once, on 1 March', async ({ stack }) => {
   const { parent } = await createFamily(stack, { dateOfBirth: '2016-02-29' });
-  await sweepAt(stack, '2034-02-28T12:00:00Z');
+  await runSweepAt(stack, '2034-02-28T12:00:00Z');
   expect(listBirthdayMail(stack, parent)).toHaveLength(0);
-  await sweepAt(stack, '2034-03-01T12:00:00Z');
-  await sweepAt(stack, '2034-03-01T12:01:00Z');
+  await runSweepAt(stack, '2034-03-01T12:00:00Z');
+  await runSweepAt(stack, '2034-03-01T12:01:00Z');
   expect(listBirthdayMail(stack, parent)).toHaveLength(1);
 });

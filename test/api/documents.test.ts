@@ -22,7 +22,7 @@ async function startCertificate(stack, content = PDF_CONTENT) {
   const callApi = stack.createClient(member);
   const upload = buildLocalDocument('birthCert', { content, childId });
   const params = { documentId: upload.id };
-  const repeatStart = () => callApi(documentsApi.startUpload, { body: upload });
+  const repeatStartRequest = () => callApi(documentsApi.startUpload, { body: upload });
   const sendChunk = (offset, body = content.subarray(offset, offset + CHUNK_LENGTH)) =>
     callApi(documentsApi.uploadChunk, {
       params,
@@ -31,8 +31,17 @@ async function startCertificate(stack, content = PDF_CONTENT) {
     });
   const downloadContent = async () =>
     Buffer.from(await callApi(documentsApi.downloadDocument, { params }));
-  await repeatStart();
-  return { member, childId, callApi, upload, params, repeatStart, sendChunk, downloadContent };
+  await repeatStartRequest();
+  return {
+    member,
+    childId,
+    callApi,
+    upload,
+    params,
+    repeatStartRequest,
+    sendChunk,
+    downloadContent,
+  };
 }
 
 async function uploadCertificate(stack) {
@@ -61,9 +70,9 @@ test('chunks are stored encrypted', async ({ stack }) => {
 });
 
 test('repeating the start returns bytesUploaded', async ({ stack }) => {
-  const { sendChunk, repeatStart } = await startCertificate(stack);
+  const { sendChunk, repeatStartRequest } = await startCertificate(stack);
   await sendChunk(0);
-  expect(await repeatStart()).toMatchObject({ uploadState: 'started', bytesUploaded: 1000 });
+  expect(await repeatStartRequest()).toMatchObject({ uploadState: 'started', bytesUploaded: 1000 });
 });
 
 test('a document id cannot be reused for another file', async ({ stack }) => {

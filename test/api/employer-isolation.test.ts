@@ -83,7 +83,7 @@ test.for([staffMembersApi.getMember, remittancesApi.confirmRemittance])(
   },
 );
 
-test('no reply to a file changes when a stranger in it becomes a member', async ({ stack }) => {
+test('no reply to a file changes when a listed person becomes a member', async ({ stack }) => {
   const { callApi, previewFile } = await setUpEmployer(stack);
   const email = 'stranger@example.com';
   const body = toCsv('Name,Email', `Ini Etim,${email}`);

@@ -21,7 +21,7 @@ import { test } from '../support/api-test';
 const sumValues = (model) => model.payments.reduce((sum, payment) => sum + payment.value, 0);
 
 const OPERATIONS = {
-  async contribute({ dependencies }, model, { kobo }) {
+  async contributeAmount({ dependencies }, model, { kobo }) {
     const amount = kobo / 100;
     const { id } = await postContribution(dependencies, model.accountId, amount.toFixed(2));
     model.payments.push({ id, amount, value: amount });
@@ -39,7 +39,7 @@ const OPERATIONS = {
     }
     pfa.price = Number(price);
   },
-  async withdraw({ runScoped }, model, { percent }) {
+  async withdrawShare({ runScoped }, model, { percent }) {
     const amount = Math.floor(sumValues(model) * percent * 0.9) / 100;
     if (amount < 1) return;
     const withdrawal = {
@@ -50,7 +50,7 @@ const OPERATIONS = {
     const { id } = await runScoped((scope) => postWithdrawal(scope, withdrawal));
     model.payments.push({ id, amount, value: -amount });
   },
-  async reverse({ runScoped }, model, { index, percent }) {
+  async reverseShare({ runScoped }, model, { index, percent }) {
     const payment = model.payments[index % model.payments.length];
     if (!payment || payment.amount < 1) return;
     const amount = percent > 50 ? payment.amount : Math.ceil(payment.amount * percent) / 100;
@@ -61,7 +61,7 @@ const OPERATIONS = {
     payment.value -= value;
     payment.amount -= amount;
   },
-  async transfer({ runScoped, pfas }, model) {
+  async transferPension({ runScoped, pfas }, model) {
     model.pfa = pfas.find((pfa) => pfa !== model.pfa);
     model.transferCount += 1;
     await runScoped((scope) => postPfaTransfer(scope, model.accountId, model.pfa.id));
@@ -70,7 +70,7 @@ const OPERATIONS = {
 
 const stepsArbitrary = fc.array(
   fc.record({
-    operation: fc.constantFrom('contribute', ...Object.keys(OPERATIONS)),
+    operation: fc.constantFrom('contributeAmount', ...Object.keys(OPERATIONS)),
     memberIndex: fc.nat(1),
     index: fc.nat(50),
     kobo: fc.integer({ min: 50_000, max: 500_000_000 }),

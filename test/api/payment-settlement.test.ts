@@ -25,7 +25,7 @@ function postSuccessWebhook(stack, payment, secret) {
   return stack.app.inject({ method: 'POST', url: '/webhooks/gateway', headers, body });
 }
 
-async function sweepAfter(stack, duration) {
+async function runSweepAfter(stack, duration) {
   stack.clock.advanceBy(duration);
   await stack.runSweeps();
 }
@@ -47,7 +47,7 @@ test('the app asking credits a payment whose webhook was lost', async ({ stack }
 test('the sweep credits a payment that nobody reported', async ({ stack }) => {
   const { payer, payment } = await openHostedPage(stack, 'drop');
   await submitHostedPage(payment);
-  await sweepAfter(stack, { minutes: 2 });
+  await runSweepAfter(stack, { minutes: 2 });
   expect(await payer.getBalance()).toBe('10000.00');
 });
 
@@ -55,7 +55,7 @@ test('the webhook, the app and the sweep together credit once', async ({ stack }
   const { payer, payment } = await openHostedPage(stack, 'hold');
   await submitHostedPage(payment);
   await Promise.all([
-    sweepAfter(stack, { minutes: 2 }),
+    runSweepAfter(stack, { minutes: 2 }),
     stack.gateway.releaseWebhooks(),
     ...Array.from({ length: 10 }, () => payer.getPayment(payment.id)),
   ]);
@@ -103,9 +103,9 @@ test('a declined payment that later succeeds is credited without a webhook', asy
   stack.gateway.faults.webhookMode = 'drop';
   const payer = await createPayer(stack);
   const payment = await payByCard(stack, payer, { cardNumber: TEST_CARDS.declined });
-  await sweepAfter(stack, { hours: 1 });
+  await runSweepAfter(stack, { hours: 1 });
   await stack.gateway.markSucceeded(getGatewayReference(stack, payment));
-  await sweepAfter(stack, { days: 1 });
+  await runSweepAfter(stack, { days: 1 });
   expect(await payer.getBalance()).toBe('10000.00');
 });
 
@@ -122,7 +122,7 @@ test('a charge that never reached the gateway fails and is not sent later', asyn
   stack.gateway.faults.isDown = true;
   await startPayment(stack, payer, { cardId: payer.cardId });
   stack.gateway.resetFaults();
-  await sweepAfter(stack, { minutes: 2 });
+  await runSweepAfter(stack, { minutes: 2 });
   expect(payer.listChargedTotals()).toEqual(['1015.00']);
   expect(await payer.listNotificationTitles()).toEqual(['Payment failed', 'Payment received']);
 });
@@ -135,7 +135,7 @@ test('a new card fails at once while the gateway is down', async ({ stack }) => 
 
 test('an abandoned page stops being pending after 30 minutes', async ({ stack }) => {
   const { payer } = await openHostedPage(stack, 'drop');
-  await sweepAfter(stack, { minutes: 30 });
+  await runSweepAfter(stack, { minutes: 30 });
   expect(await payer.callApi(paymentsApi.listPendingPayments)).toEqual({ payments: [] });
 });
 

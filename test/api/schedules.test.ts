@@ -43,7 +43,7 @@ async function createWeeklySchedule(stack, overrides = {}) {
   };
 }
 
-async function sweepAt(stack, lagosTime, faults = {}) {
+async function runSweepAt(stack, lagosTime, faults = {}) {
   stack.clock.setTime(`${lagosTime}:00+01:00`);
   Object.assign(stack.gateway.faults, faults);
   await checkDuePayments(stack.dependencies);
@@ -56,26 +56,26 @@ const DECLINE = { forcedStatus: 'failed' };
 
 test('a run is due from midnight in Lagos', async ({ stack }) => {
   const { listStatuses } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-02T23:30');
+  await runSweepAt(stack, '2031-03-02T23:30');
   expect(await listStatuses()).toEqual([]);
-  await sweepAt(stack, '2031-03-03T00:30');
+  await runSweepAt(stack, '2031-03-03T00:30');
   expect(await listStatuses()).toEqual(['succeeded']);
 });
 
 test('a failed charge is retried after 24 hours', async ({ stack }) => {
   const { listStatuses } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00', DECLINE);
-  await sweepAt(stack, '2031-03-04T08:55');
+  await runSweepAt(stack, '2031-03-03T09:00', DECLINE);
+  await runSweepAt(stack, '2031-03-04T08:55');
   expect(await listStatuses()).toEqual(['failed']);
-  await sweepAt(stack, '2031-03-04T09:05');
+  await runSweepAt(stack, '2031-03-04T09:05');
   expect(await listStatuses()).toEqual(['failed', 'succeeded']);
 });
 
 test('a failed retry pauses the schedule and notifies the member', async ({ stack }) => {
   const { payer, listStatuses, listSchedules } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00', DECLINE);
-  await sweepAt(stack, '2031-03-04T09:05', DECLINE);
-  await sweepAt(stack, '2031-03-10T09:00');
+  await runSweepAt(stack, '2031-03-03T09:00', DECLINE);
+  await runSweepAt(stack, '2031-03-04T09:05', DECLINE);
+  await runSweepAt(stack, '2031-03-10T09:00');
   expect(await listStatuses()).toEqual(['failed', 'failed']);
   expect(await listSchedules()).toMatchObject([{ state: 'paused' }]);
   expect(await payer.listNotificationTitles()).toEqual([
@@ -87,44 +87,44 @@ test('a failed retry pauses the schedule and notifies the member', async ({ stac
 
 test('a failure that has become a success is not retried', async ({ stack }) => {
   const { listStatuses, listPayments } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00', DECLINE);
-  await sweepAt(stack, '2031-03-04T08:55');
+  await runSweepAt(stack, '2031-03-03T09:00', DECLINE);
+  await runSweepAt(stack, '2031-03-04T08:55');
   stack.gateway.faults.webhookMode = 'drop';
   await stack.gateway.markSucceeded((await listPayments())[0].gatewayReference);
-  await sweepAt(stack, '2031-03-04T09:05');
+  await runSweepAt(stack, '2031-03-04T09:05');
   expect(await listStatuses()).toEqual(['succeeded']);
 });
 
 test('nothing more is charged while an outcome is unknown', async ({ stack }) => {
   const { listStatuses } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00', { forcedStatus: 'processing' });
-  await sweepAt(stack, '2031-03-11T09:00');
+  await runSweepAt(stack, '2031-03-03T09:00', { forcedStatus: 'processing' });
+  await runSweepAt(stack, '2031-03-11T09:00');
   expect(await listStatuses()).toEqual(['processing']);
 });
 
 test('three weeks of gateway downtime end in one charge', async ({ stack }) => {
   const { listStatuses } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00', { isDown: true });
-  await sweepAt(stack, '2031-03-17T09:00', { isDown: true });
-  await sweepAt(stack, '2031-03-25T09:00');
-  await sweepAt(stack, '2031-03-26T09:00');
+  await runSweepAt(stack, '2031-03-03T09:00', { isDown: true });
+  await runSweepAt(stack, '2031-03-17T09:00', { isDown: true });
+  await runSweepAt(stack, '2031-03-25T09:00');
+  await runSweepAt(stack, '2031-03-26T09:00');
   expect(await listStatuses()).toEqual(['failed', 'succeeded']);
 });
 
 test('resuming charges neither missed periods nor a waiting retry', async ({ stack }) => {
   const { runAction, listStatuses, listSchedules } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00', DECLINE);
+  await runSweepAt(stack, '2031-03-03T09:00', DECLINE);
   await runAction('pauseSchedule');
-  await sweepAt(stack, '2031-03-19T09:00');
+  await runSweepAt(stack, '2031-03-19T09:00');
   await runAction('resumeSchedule');
-  await sweepAt(stack, '2031-03-19T10:00');
+  await runSweepAt(stack, '2031-03-19T10:00');
   expect(await listStatuses()).toEqual(['failed']);
   expect(await listSchedules()).toMatchObject([{ state: 'active', nextRunDate: '2031-03-24' }]);
 });
 
 test('resuming or editing on the day of a charge does not charge again', async ({ stack }) => {
   const { runAction, saveChanges, listSchedules } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00');
+  await runSweepAt(stack, '2031-03-03T09:00');
   await runAction('pauseSchedule');
   await runAction('resumeSchedule');
   expect(await listSchedules()).toMatchObject([{ nextRunDate: '2031-03-10' }]);
@@ -139,9 +139,9 @@ test('a run that was paid in advance is skipped', async ({ stack }) => {
 
 test('paying a failed run by hand cancels its retry', async ({ stack }) => {
   const { saveChanges, listStatuses } = await createWeeklySchedule(stack);
-  await sweepAt(stack, '2031-03-03T09:00', DECLINE);
+  await runSweepAt(stack, '2031-03-03T09:00', DECLINE);
   await saveChanges({ prepaidRunDate: '2031-03-03' });
-  await sweepAt(stack, '2031-03-05T09:00');
+  await runSweepAt(stack, '2031-03-05T09:00');
   expect(await listStatuses()).toEqual(['failed']);
 });
 
@@ -154,7 +154,7 @@ test('repeating the request that created a schedule creates no other', async ({ 
 test('a deleted schedule is not charged', async ({ stack }) => {
   const { runAction, listStatuses } = await createWeeklySchedule(stack);
   await runAction('deleteSchedule');
-  await sweepAt(stack, '2031-03-03T09:00');
+  await runSweepAt(stack, '2031-03-03T09:00');
   expect(await listStatuses()).toEqual([]);
 });
 
@@ -171,8 +171,8 @@ test("a child's schedule pays the child until the 18th birthday, then pauses", a
   const { payer, saveChanges, listSchedules } = await createWeeklySchedule(stack);
   const { account } = await createChild(stack, payer, { dateOfBirth: '2013-03-10' });
   await saveChanges({ accountId: account.id });
-  await sweepAt(stack, '2031-03-03T09:00');
-  await sweepAt(stack, '2031-03-10T09:00');
+  await runSweepAt(stack, '2031-03-03T09:00');
+  await runSweepAt(stack, '2031-03-10T09:00');
   expect(await getAccount(stack.db, account.id)).toMatchObject({ balance: '5000.00' });
   expect(await listSchedules()).toMatchObject([{ state: 'paused', childName: 'Obi Okafor' }]);
 });

@@ -87,11 +87,14 @@ test("a member's password cannot be reset as a staff user's", async ({ stack }) 
 test('the last two administrators cannot suspend each other at once', async ({ stack }) => {
   await stack.db.updateTable('users').set({ status: 'suspended' }).execute();
   const [first, second] = await createTwoAdministrators(stack);
-  const suspendAs = (actor, target) =>
+  const suspendUserAs = (actor, target) =>
     runInTransaction(stack.dependencies, (scope) =>
       suspendUser(scope, actor.id, target.id, body.reason),
     );
-  const results = await Promise.allSettled([suspendAs(first, second), suspendAs(second, first)]);
+  const results = await Promise.allSettled([
+    suspendUserAs(first, second),
+    suspendUserAs(second, first),
+  ]);
   expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
     { reason: { code: 'last_administrator' } },
   ]);

@@ -30,7 +30,7 @@ async function captureEnvelopes(page, stack) {
 }
 
 /** Makes the formatting of a time throw `message`, and opens Transactions, which formats one. */
-async function crashTransactions(page, message) {
+async function crashTransactionsScreen(page, message) {
   await page.getByRole('group', { name: 'Total value' }).waitFor();
   await page.evaluate((text) => {
     console.log(text);
@@ -61,7 +61,7 @@ test('the report of a crash while signed in holds no personal data', async ({ pa
     '10000.00',
     accessToken,
   ];
-  await crashTransactions(page, personalValues.join('\n'));
+  await crashTransactionsScreen(page, personalValues.join('\n'));
   await expect.poll(() => envelopes.join()).toContain('RangeError');
   expect(personalValues.filter((value) => envelopes.join().includes(value))).toEqual([]);
 });
@@ -69,7 +69,7 @@ test('the report of a crash while signed in holds no personal data', async ({ pa
 test('only the error and its breadcrumbs are sent', async ({ page, stack }) => {
   const envelopes = await captureEnvelopes(page, stack);
   await signIn(page, stack, await createFundedMember(stack));
-  await crashTransactions(page, 'Invalid time');
+  await crashTransactionsScreen(page, 'Invalid time');
   await expect.poll(() => envelopes.length).toBe(1);
   const [, itemHeader, event, ...otherItems] = envelopes[0]
     .split('\n')
@@ -83,7 +83,7 @@ test('only the error and its breadcrumbs are sent', async ({ page, stack }) => {
 
 test('Retry on the crash screen returns to the app', async ({ page, stack }) => {
   await signIn(page, stack, await createFundedMember(stack));
-  await crashTransactions(page, 'Invalid time');
+  await crashTransactionsScreen(page, 'Invalid time');
   await page.evaluate(() => void window.restoreDate());
   await page.getByRole('button', { name: 'Retry' }).click();
   await unlockApp(page);

@@ -15,7 +15,7 @@ const PFA_NAME = 'Baobab Pension Managers';
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getNationalIdField = (page) => page.getByRole('textbox', { name: 'National ID number' });
 
-async function continueTo(page, ...stepTitles) {
+async function advanceThroughSteps(page, ...stepTitles) {
   for (const name of stepTitles) {
     await getButton(page, 'Continue').click();
     await page.getByRole('heading', { name }).waitFor();
@@ -26,7 +26,7 @@ async function openIdPhotoStep(page, stack) {
   await signIn(page, stack, await createSampleUser(stack.dependencies, 'member'));
   await getButton(page, 'Verify your identity').click();
   await getNationalIdField(page).fill('12345678901');
-  await continueTo(page, 'Photo of your ID');
+  await advanceThroughSteps(page, 'Photo of your ID');
 }
 
 test('a newcomer registers, is rejected, corrects KYC, is approved and pays', async ({
@@ -45,13 +45,13 @@ test('a newcomer registers, is rejected, corrects KYC, is approved and pays', as
       phone: '+234 (0) 803-123-4567',
     });
     await getNationalIdField(page).fill('123 4567 8901');
-    await continueTo(page, 'Photo of your ID');
+    await advanceThroughSteps(page, 'Photo of your ID');
     await takePhoto(page);
-    await continueTo(page, 'Take a selfie');
+    await advanceThroughSteps(page, 'Take a selfie');
     await takePhoto(page);
-    await continueTo(page, 'Your bank account');
+    await advanceThroughSteps(page, 'Your bank account');
     await fillBankAccount(page);
-    await continueTo(page, 'Choose your PFA');
+    await advanceThroughSteps(page, 'Choose your PFA');
     await selectOption(page, 'Pension fund administrator', PFA_NAME);
     await getButton(page, 'Send for review').click();
     await expect(page.getByRole('heading', { name: 'We are checking your details' })).toBeVisible();
@@ -72,10 +72,10 @@ test('a newcomer registers, is rejected, corrects KYC, is approved and pays', as
     await getButton(page, 'Correct and resubmit').click();
     await getNationalIdField(page).fill('12345678901');
     await expect(page.getByText('The ID is blurred.')).toBeVisible();
-    await continueTo(page, 'Photo of your ID');
+    await advanceThroughSteps(page, 'Photo of your ID');
     await chooseFile(page, 'Choose from gallery', getSampleFilePath('id-card.jpg'));
     await getButton(page, 'Retake').waitFor();
-    await continueTo(page, 'Take a selfie', 'Your bank account', 'Choose your PFA');
+    await advanceThroughSteps(page, 'Take a selfie', 'Your bank account', 'Choose your PFA');
     await getButton(page, 'Send for review').click();
     await expect(page.getByText('Resubmitted')).toBeVisible();
     await expect(page.getByText('Scan clean')).toHaveCount(2);
@@ -132,7 +132,7 @@ test('a national ID that is in use returns to its step with the error', async ({
   await getButton(page, 'See what to correct').click();
   await getButton(page, 'Correct and resubmit').click();
   await getNationalIdField(page).fill(holder.submission.nationalId);
-  await continueTo(
+  await advanceThroughSteps(
     page,
     'Photo of your ID',
     'Take a selfie',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { Tone } from '../design';
 import { defineEndpoint } from '../endpoint';
+import { readTypedMemberNumber } from '../rules/member-numbers';
 import {
   createParsedTextSchema,
   dateInputSchema,
@@ -23,14 +24,9 @@ export type ChildDetails = z.output<typeof childDetailsSchema>;
 export const newChildSchema = childDetailsSchema.extend(pfaChoiceSchema.shape);
 export type NewChild = z.output<typeof newChildSchema>;
 
-function readMemberNumber(text: string): string | null {
-  const [, digits] = /^(?:RM)?(\d{8,10})$/i.exec(text.replace(/[\s-]/g, '')) ?? [];
-  return digits ? `RM${digits}` : null;
-}
-
 export const handoverRequestSchema = z.object({
   memberNumber: createParsedTextSchema(
-    readMemberNumber,
+    readTypedMemberNumber,
     'Enter a member number, such as RM10000001.',
   ),
 });

@@ -13,7 +13,6 @@ import { inviteeSchema } from './users';
 
 /** A declined request stays `invited`: any other status would reveal that the person is a member. */
 const employeeStatusSchema = z.enum(['invited', 'linked', 'ended'], 'Choose a status.');
-export type EmployeeStatus = z.infer<typeof employeeStatusSchema>;
 
 export const EMPLOYEE_STATUS_LABELS = {
   invited: { label: 'Invited', tone: 'info' },

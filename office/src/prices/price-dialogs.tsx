@@ -1,4 +1,4 @@
-import { ApiError, formatCount, formatDate } from '@rumbu/contract';
+import { formatCount, formatDate, hasErrorCode } from '@rumbu/contract';
 import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
 import {
   correctPriceSchema,
@@ -29,7 +29,7 @@ interface PriceFieldsProps {
 
 /** The confirmation appears only after the server has questioned this price, and resets on an edit. */
 function PriceFields({ price, confirmation, submitError }: PriceFieldsProps): ReactNode {
-  const isLargeMove = submitError instanceof ApiError && submitError.code === LARGE_MOVE_CODE;
+  const isLargeMove = hasErrorCode(submitError, LARGE_MOVE_CODE);
   function changePrice(text: string): void {
     confirmation.onChange(false);
     price.onChange(text);

@@ -33,14 +33,14 @@ export function calculateReversalShare(
       .map((reversal) => reversal.amount),
   );
 
-  function prorate(whole: string, decimalPlaces: number): Decimal {
+  function prorateValue(whole: string, decimalPlaces: number): Decimal {
     const roundPart = (part: Decimal | string): Decimal =>
       Decimal.mul(whole, part).dividedBy(original.amount).toDecimalPlaces(decimalPlaces);
     return roundPart(Decimal.add(reversedAmount, amount)).minus(roundPart(reversedAmount));
   }
 
-  const units = prorate(original.currentUnits, 6).times(
+  const units = prorateValue(original.currentUnits, 6).times(
     calculateConversionFactor(laterTransactions),
   );
-  return { fee: toAmount(prorate(original.fee, 2)), units: toUnits(units) };
+  return { fee: toAmount(prorateValue(original.fee, 2)), units: toUnits(units) };
 }

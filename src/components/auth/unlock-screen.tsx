@@ -24,10 +24,10 @@ export function UnlockScreen(): ReactNode {
   useAndroidBackButton(() => BackHandler.exitApp());
 
   // Only at launch: after an idle lock, a face in front of the phone would undo the lock at once.
-  const promptAtLaunch = useEffectEvent(() => {
+  const promptBiometricsAtLaunch = useEffectEvent(() => {
     if (isBiometricsEnabled && lockReason === 'launch') attempt.startAttempt(unlockWithBiometrics);
   });
-  useEffect(() => promptAtLaunch(), []);
+  useEffect(() => promptBiometricsAtLaunch(), []);
 
   return (
     <>

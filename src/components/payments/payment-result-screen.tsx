@@ -2,9 +2,9 @@ import { formatDateTime, formatNaira } from '@rumbu/contract';
 import { PAYMENT_FAILURE_MESSAGES, type Payment } from '@rumbu/contract/api/payments';
 import { TRANSACTION_KIND_LABELS } from '@rumbu/contract/api/transactions';
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/common/screen';
+import { openReceipt } from '@/components/transactions/transaction-row';
 import {
   Banner,
   Button,
@@ -89,11 +89,7 @@ export function PaymentResultScreen(props: PaymentResultActions & { payment: Pay
     <>
       <Button label={finishLabel} size="large" onPress={() => onFinish(payment)} />
       {transactionId !== null && (
-        <Button
-          label="View receipt"
-          variant="grey"
-          onPress={() => router.push({ pathname: '/receipt', params: { transactionId } })}
-        />
+        <Button label="View receipt" variant="grey" onPress={() => openReceipt(transactionId)} />
       )}
     </>
   );

@@ -8,6 +8,7 @@ import {
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { toPastStep } from '@/components/requests/timeline-steps';
+import { openReceipt } from '@/components/transactions/transaction-row';
 import {
   Card,
   DetailList,
@@ -87,11 +88,7 @@ export function WithdrawalDetails({ withdrawal }: { withdrawal: WithdrawalDetail
         </Card>
       </Section>
       <Card variant="rows">
-        <Row
-          icon="file-text"
-          title="Receipt"
-          onPress={() => router.push({ pathname: '/receipt', params: { transactionId } })}
-        />
+        <Row icon="file-text" title="Receipt" onPress={() => openReceipt(transactionId)} />
         <Row icon="phone" title="Ask us about this" onPress={() => router.push('/support')} />
       </Card>
     </>

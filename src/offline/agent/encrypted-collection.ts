@@ -1,8 +1,7 @@
-import { UserFacingError } from '@rumbu/contract';
 import type * as z from 'zod';
+import { createKeyedMutex } from '@/utils/keyed-mutex';
 import { createStore, type Store } from '@/utils/store';
-import type { KeyValueStorage } from '../storage';
-import { createKeyedMutex } from './keyed-mutex';
+import { throwStorageError, type KeyValueStorage } from '../storage';
 
 export interface TextCipher {
   encryptText(plaintext: string): Promise<string>;
@@ -30,10 +29,6 @@ export interface EncryptedStorage {
 interface CollectionOptions<Item> extends EncryptedStorage {
   keyPrefix: string;
   schema: z.ZodType<Item>;
-}
-
-function throwStorageError(): never {
-  throw new UserFacingError('Your phone could not save this. Free some space and try again.');
 }
 
 export async function openEncryptedCollection<Item extends { id: string }>({

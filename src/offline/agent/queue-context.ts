@@ -1,7 +1,7 @@
 import type { ApiClient } from '@rumbu/contract/client';
 import type { FileStore } from '@/device/types';
+import type { KeyedMutex } from '@/utils/keyed-mutex';
 import type { EncryptedCollection } from './encrypted-collection';
-import type { KeyedMutex } from './keyed-mutex';
 import type { QueueItem } from './queue-items';
 
 export interface QueueDependencies {

@@ -2,8 +2,8 @@ import { UserFacingError } from '@rumbu/contract';
 import { agentContributionsApi } from '@rumbu/contract/api/agent-contributions';
 import { idempotencyApi } from '@rumbu/contract/api/idempotency';
 import { subDays } from 'date-fns/subDays';
+import { createKeyedMutex } from '@/utils/keyed-mutex';
 import type { EncryptedCollection } from './encrypted-collection';
-import { createKeyedMutex } from './keyed-mutex';
 import { deletePhotos } from './photos';
 import type { QueueDependencies } from './queue-context';
 import {

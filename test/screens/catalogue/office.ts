@@ -3,9 +3,9 @@ import { byHeading, byLink, defineScreens, type Locate, type ScreenDetails } fro
 
 /** A page that the sidebar opens and whose heading repeats the link's label. */
 function defineListPage(route: string, label: string): ScreenDetails {
-  const sidebarLink: Locate = (page) =>
+  const locateSidebarLink: Locate = (page) =>
     page.getByRole('navigation').getByRole('link', { name: new RegExp(`^${label}`) });
-  return { route, taps: [sidebarLink], marker: byHeading(label), hasErrorState: true };
+  return { route, taps: [locateSidebarLink], marker: byHeading(label), hasErrorState: true };
 }
 
 /** The page behind the last link of `listPage` that leads to `route`. */

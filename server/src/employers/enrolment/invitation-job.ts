@@ -60,7 +60,7 @@ async function sendInvitationBatch(scope: TransactionScope): Promise<number> {
   return rows.length;
 }
 
-/** Only this job tells members from strangers, so no reply to an employer, nor its timing, does. */
+/** Only this job checks whether an email is a member's, so no reply to an employer reveals it. */
 export const sendInvitationsJob = defineJob({
   name: 'sendEmployeeInvitations',
   payloadSchema: emptySchema,

@@ -32,7 +32,7 @@ export function indexMembers(members: LinkedMember[]): MemberIndex {
   return index;
 }
 
-function shareNameWord(name: string, otherName: string): boolean {
+function hasCommonWord(name: string, otherName: string): boolean {
   const splitWords = (text: string): string[] => normalizeForSearch(text).match(/\p{L}+/gu) ?? [];
   const otherWords = splitWords(otherName);
   return splitWords(name).some((word) => otherWords.includes(word));
@@ -57,7 +57,7 @@ export function matchMember(index: MemberIndex, row: RowReader): LinkedMember {
   }
   // Member numbers are consecutive, so a mistyped one can be a colleague's.
   const name = row.getText('fullName');
-  if (name && !row.getText('email') && !shareNameWord(name, member.fullName)) {
+  if (name && !row.getText('email') && !hasCommonWord(name, member.fullName)) {
     throw row.createCellError('fullName', mismatchMessage);
   }
   return member;

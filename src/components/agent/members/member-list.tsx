@@ -69,7 +69,7 @@ function NoMembers({ search, isOnline }: { search: string; isOnline: boolean }):
   );
 }
 
-/** Searches the server. Until it answers, or when it cannot, the offline members stand in. */
+/** Searches the server. Until it answers, or when it cannot, cached members are shown. */
 export function MemberList(props: ListSelection & { header?: ReactNode }): ReactNode {
   const { header, ...selection } = props;
   const [search, setSearch] = useState('');
