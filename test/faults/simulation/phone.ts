@@ -72,9 +72,13 @@ export function createPhone<Features>(
       ),
     );
     const storage = addKillPoints(deviceStorage);
-    const secrets = addKillPoints(device.secrets);
-    const { biometrics } = device;
-    const session = createSessionManager({ callApi, storage, secrets, biometrics });
+    const session = createSessionManager({
+      callApi,
+      storage,
+      secrets: addKillPoints(device.secrets),
+      biometrics: device.biometrics,
+      deleteMemberData: async () => {},
+    });
     const app = { callApi, storage, session, features: null as Features };
     return app;
   }
