@@ -1,11 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/contexts/session';
+import { useStackOptions } from '@/hooks/use-stack-options';
 
 export default function AuthLayout(): ReactNode {
   const { pending, biometricsOffer } = useSession();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={pending === null && biometricsOffer === null}>
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="register" />

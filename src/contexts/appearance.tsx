@@ -11,6 +11,7 @@ import {
 import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { createPaperTheme } from '@/config/paper-theme';
+import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 import { usePreference } from '@/hooks/use-preference';
 import { useRequiredContext } from '@/hooks/use-required-context';
 
@@ -29,7 +30,11 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
   const [theme] = usePreference('theme');
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
-  const paperTheme = useMemo(() => createPaperTheme(palette, isDark), [palette, isDark]);
+  const isMotionReduced = useIsMotionReduced();
+  const paperTheme = useMemo(
+    () => ({ ...createPaperTheme(palette, isDark), animation: { scale: isMotionReduced ? 0 : 1 } }),
+    [palette, isDark, isMotionReduced],
+  );
   return (
     <PaletteContext value={palette}>
       <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>

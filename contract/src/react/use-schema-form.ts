@@ -1,7 +1,8 @@
 import { ApiError, getFieldErrors } from '@rumbu/contract';
 import { useFormik, type FormikValues } from 'formik';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type * as z from 'zod';
+import { emitSubmitEnd } from './submit-events';
 
 export interface FieldBinding<Value> {
   value: Value;
@@ -55,6 +56,11 @@ export function useSchemaForm<Values extends FormikValues, Output>({
   const { values } = formik;
   const serverErrors = failure?.error instanceof ApiError ? failure.error.fields : {};
   const isShownByField = Object.keys(serverErrors).some((name) => name in values);
+
+  const endedSubmitCount = formik.isSubmitting ? 0 : formik.submitCount;
+  useEffect(() => {
+    if (endedSubmitCount > 0) emitSubmitEnd();
+  }, [endedSubmitCount]);
 
   function getFieldError(name: string): string | undefined {
     const { touched, error } = formik.getFieldMeta(name);

@@ -1,4 +1,11 @@
-import type { ReactNode } from 'react';
+import { subscribeToSubmitEnd } from '@rumbu/contract/react/submit-events';
+import { useEffect, useRef, type ReactNode } from 'react';
+
+function focusFirstInvalidField(form: HTMLFormElement | null): void {
+  const field = form?.querySelector<HTMLElement>('[aria-invalid="true"]');
+  field?.focus({ preventScroll: true });
+  field?.scrollIntoView({ block: 'center' });
+}
 
 /** Submits on Enter. The zod schema validates, so the browser's own validation is off. */
 export function Form({
@@ -8,8 +15,11 @@ export function Form({
   onSubmit: () => void;
   children: ReactNode;
 }): ReactNode {
+  const formRef = useRef<HTMLFormElement>(null);
+  useEffect(() => subscribeToSubmitEnd(() => focusFirstInvalidField(formRef.current)), []);
   return (
     <form
+      ref={formRef}
       noValidate
       className="stack"
       onSubmit={(event) => {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackOverride } from '@/components/common/back-override';
 import { PageBackground } from '@/components/common/page-background';
-import { IconButton, KeyboardAvoider, Text } from '@/components/ui';
+import { FormScrollView, IconButton, KeyboardAvoider, Text } from '@/components/ui';
 import { CORNER, ELEVATION, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { useIsTablet } from '@/hooks/use-is-tablet';
@@ -29,10 +29,7 @@ export function AuthScreen(props: AuthScreenProps): ReactNode {
     <PageBackground>
       {onBack && onBack !== goBack && <BackOverride onBack={onBack} />}
       <KeyboardAvoider>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
-        >
+        <FormScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
           {onBack && (
             <View style={styles.backButton}>
               <IconButton icon="chevron-left" label="Back" variant="grey" onPress={onBack} />
@@ -50,7 +47,7 @@ export function AuthScreen(props: AuthScreenProps): ReactNode {
             </View>
             {children}
           </View>
-        </ScrollView>
+        </FormScrollView>
         {footer ? (
           <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>
         ) : null}

@@ -1,9 +1,10 @@
 import type { Tone } from '@rumbu/contract/design';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { CORNER, GUTTER, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
+import { FormScrollView } from './form-scroll-view';
 import type { IconName } from './icon';
 import { IconDisc } from './icon-disc';
 import { KeyboardAvoider } from './keyboard-avoider';
@@ -56,11 +57,7 @@ export function Dialog(props: DialogProps): ReactNode {
             style={styles.overlay}
             contentContainerStyle={[styles.surface, { width, backgroundColor: card }]}
           >
-            {isScrollable ? (
-              <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
-            ) : (
-              content
-            )}
+            {isScrollable ? <FormScrollView>{content}</FormScrollView> : content}
           </Modal>
         </View>
       </KeyboardAvoider>

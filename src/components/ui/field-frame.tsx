@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CORNER, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
+import { useInvalidFieldRef } from './form-scroll-view';
 import { Text } from './text';
 
 export interface FieldFrameProps {
@@ -17,9 +18,10 @@ export function FieldFrame({
   error,
   children,
 }: PropsWithChildren<FieldFrameProps>): ReactNode {
+  const frameRef = useInvalidFieldRef(error !== undefined);
   const message = error ?? help;
   return (
-    <View style={styles.frame}>
+    <View ref={frameRef} collapsable={false} style={styles.frame}>
       {label !== undefined && (
         <Text aria-hidden variant="label" tone="muted" style={styles.text}>
           {label}

@@ -13,6 +13,7 @@ export * from './email-field';
 export * from './error-banner';
 export * from './field-frame';
 export * from './figure';
+export * from './form-scroll-view';
 export * from './gradient-fill';
 export * from './headline-card';
 export * from './icon-button';

@@ -5,7 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { CORNER, ELEVATION, SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
+import { useIsMotionReduced } from '@/hooks/use-is-motion-reduced';
 import { Banner, type BannerProps } from './banner';
+
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastCard(props: BannerProps): ReactNode {
   return (
@@ -25,7 +28,14 @@ export function showNotice(message: string, tone: Tone = 'success'): void {
 }
 
 export function NoticeHost(): ReactNode {
-  return <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + SPACE[2]} />;
+  const animationConfig = useIsMotionReduced() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      animationConfig={animationConfig}
+      topOffset={useSafeAreaInsets().top + SPACE[2]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
