@@ -4,7 +4,7 @@ import { Screen } from '@/components/common/screen';
 
 export default function DaySheetScreen(): ReactNode {
   return (
-    <Screen overline="On this phone" title="Day Sheet" isScrollable={false}>
+    <Screen overline="On this phone" title="Day sheet" isScrollable={false}>
       <DaySheet />
     </Screen>
   );

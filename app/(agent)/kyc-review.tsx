@@ -9,7 +9,7 @@ import { Screen } from '@/components/common/screen';
 export default function KycReviewScreen(): ReactNode {
   const { status } = useLocalSearchParams<{ status?: string }>();
   return (
-    <Screen overline="Your members" title="KYC Review" size="wide" isScrollable={false}>
+    <Screen overline="Your members" title="KYC review" size="wide" isScrollable={false}>
       <ListDetail
         renderList={(selection) => <KycChangeList {...selection} initialStatus={status} />}
         renderDetail={(memberId) => <MemberKycView memberId={memberId} />}

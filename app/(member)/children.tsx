@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { ChildList } from '@/components/children/child-list';
-import { Button, MessageView, type ButtonProps } from '@/components/ui';
+import { MessageView, type ButtonProps } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { childrenQuery } from '@/services/children';
 
@@ -22,7 +22,8 @@ export default function ChildrenScreen(): ReactNode {
       overline="Family"
       title="Children"
       onRefresh={query.refetch}
-      footer={hasChildren && <Button {...ADD_CHILD_ACTION} size="large" />}
+      size="wide"
+      mainAction={hasChildren ? ADD_CHILD_ACTION : undefined}
     >
       <QueryView query={query}>
         {({ children }) =>

@@ -34,6 +34,7 @@ export default function NewTransferScreen(): ReactNode {
 
   return (
     <Screen
+      overline="Move your pension"
       title="New transfer"
       footer={
         <>

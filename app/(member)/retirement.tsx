@@ -12,6 +12,7 @@ export default function RetirementScreen(): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <Screen
+      overline="Your pension"
       title="Retirement"
       onRefresh={query.refetch}
       footer={

@@ -3,9 +3,15 @@ import type { ReactNode } from 'react';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
 import { ScheduleList } from '@/components/schedules/schedule-list';
-import { Button } from '@/components/ui';
+import type { ButtonProps } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { schedulesQuery } from '@/services/schedules';
+
+const NEW_SCHEDULE_ACTION: ButtonProps = {
+  label: 'New schedule',
+  icon: 'plus',
+  onPress: () => router.push('/schedule-form'),
+};
 
 export default function SchedulesScreen(): ReactNode {
   const query = useScreenQuery(schedulesQuery);
@@ -14,16 +20,8 @@ export default function SchedulesScreen(): ReactNode {
       overline="Automatic saving"
       title="Schedules"
       onRefresh={query.refetch}
-      footer={
-        query.data && (
-          <Button
-            label="New schedule"
-            icon="plus"
-            size="large"
-            onPress={() => router.push('/schedule-form')}
-          />
-        )
-      }
+      size="wide"
+      mainAction={query.data && NEW_SCHEDULE_ACTION}
     >
       <QueryView query={query}>{(data) => <ScheduleList {...data} />}</QueryView>
     </Screen>

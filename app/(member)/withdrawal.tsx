@@ -13,6 +13,7 @@ export default function WithdrawalScreen(): ReactNode {
   const query = useScreenQuery(createWithdrawalQuery(withdrawalId));
   return (
     <Screen
+      overline="Withdrawals"
       title="Your withdrawal"
       onRefresh={query.refetch}
       footer={<Button label="Done" size="large" onPress={goBack} />}

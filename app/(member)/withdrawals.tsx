@@ -4,10 +4,9 @@ import { ListDetail } from '@/components/common/list-detail';
 import { PagedList } from '@/components/common/paged-list';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { Button, MessageView } from '@/components/ui';
+import { MessageView } from '@/components/ui';
 import { WithdrawalDetails } from '@/components/withdrawals/withdrawal-details';
 import { openWithdrawal, WithdrawalRow } from '@/components/withdrawals/withdrawal-row';
-import { useIsTablet } from '@/hooks/use-is-tablet';
 import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { createWithdrawalQuery, withdrawalsQuery } from '@/services/withdrawals';
 
@@ -22,18 +21,17 @@ function WithdrawalPane({ withdrawalId }: { withdrawalId: string }): ReactNode {
 
 export default function WithdrawalsScreen(): ReactNode {
   const query = usePagedScreenQuery(withdrawalsQuery);
-  const isTablet = useIsTablet();
-  const withdrawButton = (
-    <Button label="New withdrawal" size="large" onPress={() => router.dismissTo('/withdraw')} />
-  );
   return (
     <Screen
       title="Withdrawals"
       overline="Money you have taken out"
       size="wide"
       isScrollable={false}
-      headerAction={isTablet && withdrawButton}
-      footer={!isTablet && withdrawButton}
+      mainAction={{
+        label: 'New withdrawal',
+        icon: 'plus',
+        onPress: () => router.dismissTo('/withdraw'),
+      }}
     >
       <ListDetail
         openDetail={openWithdrawal}

@@ -174,6 +174,6 @@ test('a payment being confirmed shows its result when the bank answers', async (
 test('a member with no pension account is led to KYC', async ({ page, stack }) => {
   await openForm(page, stack, await createSampleUser(stack.dependencies, 'member'));
   await expectHeading(page, 'Open your pension first');
-  await pressButton(page, 'Verify my identity');
+  await pressButton(page, 'Verify your identity');
   await expect(page).toHaveURL(/\/kyc$/);
 });

@@ -74,7 +74,7 @@ test('a rejected scan asks for another file, which then allows funding', async (
   await addChild(page, stack, getSampleFilePath('birth-certificate-rejected.pdf'));
   await expect(page.getByText('Upload the certificate again')).toBeVisible();
   await chooseFile(page, 'Choose file', getSampleFilePath('birth-certificate.jpg'));
-  await expect(page.getByRole('button', { name: 'Add Fund', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Add funds' }).first()).toBeVisible();
 });
 
 test('a text file named .pdf is refused, and another can be chosen', async ({ page, stack }) => {

@@ -99,3 +99,10 @@ for (const { name, message, failRequest } of FAILURES) {
     await expect(getFigure(page, 'Total value: ₦10,000.00')).toBeVisible();
   });
 }
+
+test("a pensioner's withdrawal is listed once", async ({ page, stack }) => {
+  const pensioner = await createPensioner(stack, '100000');
+  await submitWithdrawal(stack.createClient(pensioner), '12000');
+  await signIn(page, stack, pensioner);
+  await expect(page.getByRole('button', { name: '₦12,000.00' })).toHaveCount(1);
+});

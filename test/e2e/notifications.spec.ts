@@ -39,3 +39,12 @@ test("marking all as read clears the bell's count", async ({ page }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
 });
+
+test('a notification with no record returns to the tabs', async ({ page, stack }) => {
+  await page.getByRole('button', { name: 'Money received' }).waitFor();
+  await stack.db.updateTable('notifications').set({ subjectId: null }).execute();
+  await page.getByRole('button', { name: 'Mark all as read' }).click();
+  await page.getByRole('button', { name: 'Money received' }).filter({ hasNotText: 'New' }).click();
+  await expect(page.getByRole('tab', { name: 'Transactions', selected: true })).toBeVisible();
+  await expect(page.getByRole('tablist', { includeHidden: true })).toHaveCount(1);
+});

@@ -58,12 +58,16 @@ const DETAIL_COLUMNS: Column<AgentPayment>[] = [
   },
   {
     header: 'Recorded',
-    renderCell: ({ recordedAt, receivedAt }) => (
-      <TwoLine
-        title={formatDateTime(recordedAt)}
-        caption={`Received ${formatDateTime(receivedAt)}`}
-      />
-    ),
+    renderCell({ recordedAt, receivedAt }) {
+      const recordedTime = formatDateTime(recordedAt);
+      const receivedTime = formatDateTime(receivedAt);
+      return (
+        <TwoLine
+          title={recordedTime}
+          caption={receivedTime !== recordedTime && `Received ${receivedTime}`}
+        />
+      );
+    },
   },
   {
     header: 'Total with fee',

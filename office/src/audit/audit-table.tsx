@@ -10,7 +10,10 @@ import { formatIdentifier } from './labels';
 function formatDetails({ details }: AuditEntry): string {
   return Object.entries(details)
     .filter(([, value]) => value !== null)
-    .map(([key, value]) => `${formatIdentifier(key)}: ${value}`)
+    .map(
+      ([key, value]) =>
+        `${formatIdentifier(key)}: ${key === 'kind' ? formatIdentifier(String(value)) : value}`,
+    )
     .join(' · ');
 }
 

@@ -46,6 +46,17 @@
   justify-content: flex-end;
 }
 
+@container main (max-width: 880px) {
+  .table :is(th, td) {
+    padding-inline: 8px;
+  }
+
+  .table [data-align='end'] > .inline {
+    flex-wrap: wrap;
+    row-gap: 4px;
+  }
+}
+
 .table-footer {
   display: grid;
   justify-items: center;

@@ -27,6 +27,10 @@
   max-width: 52ch;
 }
 
+.message .button {
+  margin-top: 8px;
+}
+
 .loading {
   display: grid;
   place-items: center;

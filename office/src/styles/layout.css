@@ -61,11 +61,13 @@
   gap: 16px;
 }
 
-@container main (min-width: 880px) {
-  .columns {
+@container main (min-width: 720px) {
+  .columns:not([data-layout='aside']) {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
+}
 
+@container main (min-width: 880px) {
   .columns[data-layout='aside'] {
     grid-template-columns: minmax(0, 1fr) 360px;
   }

@@ -103,7 +103,12 @@
   gap: 8px;
   padding: 12px 16px 12px 24px;
   border-top: 1px solid var(--hairline);
-  overflow-wrap: anywhere;
+}
+
+.sidebar-footer .two-line > span {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .wordmark {

@@ -12,7 +12,7 @@ import { RequesterLink } from '../requests/request-parts';
 import { RequestQueue } from '../requests/request-queue';
 
 const QUEUES = [
-  { value: 'undecided', label: 'To decide' },
+  { value: 'undecided', label: 'Waiting' },
   { value: 'approved', label: 'Approved' },
   { value: 'completed', label: 'Completed' },
   { value: 'rejected', label: 'Rejected or cancelled' },

@@ -26,25 +26,30 @@ export function WithdrawalActions({
     : staffWithdrawalsApi.rejectWithdrawal;
   return (
     <Inline justify="end">
-      {actions.includes('approve') && (
-        <ConfirmDialog
-          trigger={{ label: 'Approve', size, disabled: withdrawal.paymentHold === 'shortfall' }}
-          title={`Approve ${subject}?`}
-          description={`The next payment file will tell the bank to pay ${destination}.`}
-          submitLabel="Approve"
-          successMessage="Withdrawal approved."
-          onSubmit={() => callApi(staffWithdrawalsApi.approveWithdrawal, { params })}
-        />
-      )}
       {(actions.includes('reject') || actions.includes('revoke')) && (
         <ReasonDialog
-          trigger={{ label: 'Reject', size, variant: 'text', tone: 'danger' }}
+          trigger={{ label: 'Reject', size, variant: size && 'text', tone: 'danger' }}
           title={`Reject ${subject}?`}
           description="What was taken goes back into the member's pension."
           help={REASON_HELP}
           submitLabel="Reject"
           successMessage="Withdrawal rejected."
           onSubmit={(body) => callApi(rejectionEndpoint, { params, body })}
+        />
+      )}
+      {actions.includes('approve') && (
+        <ConfirmDialog
+          trigger={{
+            label: 'Approve',
+            size,
+            variant: size ? undefined : 'gradient',
+            disabled: withdrawal.paymentHold === 'shortfall',
+          }}
+          title={`Approve ${subject}?`}
+          description={`The next payment file will tell the bank to pay ${destination}.`}
+          submitLabel="Approve"
+          successMessage="Withdrawal approved."
+          onSubmit={() => callApi(staffWithdrawalsApi.approveWithdrawal, { params })}
         />
       )}
       {actions.includes('reinstate') && (

@@ -17,7 +17,7 @@ import { WithdrawalActions } from './withdrawal-actions';
 import { WithdrawalStatus } from './withdrawal-status';
 
 const QUEUES = [
-  { value: 'submitted', label: 'To decide' },
+  { value: 'submitted', label: 'Waiting' },
   { value: 'approved', label: 'Approved' },
   { value: 'issued', label: 'With the bank' },
   { value: 'paid', label: 'Paid' },

@@ -40,7 +40,7 @@ function buildNotifications({
       userId: nextAgent.id,
       subject: 'agentMember',
       subjectId: onlyMember?.id,
-      title: `${memberNames} assigned to you`,
+      title: `Now assigned to you: ${memberNames}`,
       body: 'You can now record their contributions and prepare them for offline use.',
     });
   }
@@ -48,7 +48,7 @@ function buildNotifications({
     notifications.push({
       userId: previousAgent.id,
       subject: 'agentMember',
-      title: `${memberNames} no longer assigned to you`,
+      title: `No longer assigned to you: ${memberNames}`,
       body: 'Any payment for them that is still in your queue will go to the office to decide.',
     });
   }

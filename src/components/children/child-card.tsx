@@ -21,8 +21,11 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
   const { id: childId, fullName, age, account } = child;
   const maskAmounts = useAmountMask();
   return (
-    <Touchable onPress={() => router.push({ pathname: '/child', params: { childId } })}>
-      <Card>
+    <Touchable
+      style={styles.fill}
+      onPress={() => router.push({ pathname: '/child', params: { childId } })}
+    >
+      <Card style={styles.fill}>
         <View style={styles.heading}>
           <Avatar fullName={fullName} />
           <View style={styles.name}>
@@ -60,8 +63,9 @@ export function ChildCard({ child }: { child: Child }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE[3] },
   name: { flex: 1, gap: SPACE[1] },
-  figure: { flexGrow: 1, minWidth: '45%' },
+  figure: { minWidth: '45%', flexShrink: 1 },
   progress: { gap: SPACE[1] },
 });

@@ -2,6 +2,7 @@ import { formatNaira, formatSignedNaira, sumAmounts } from '@rumbu/contract';
 import type { Child } from '@rumbu/contract/api/children';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { CardGrid } from '@/components/common/card-grid';
 import { Card, Figure, Inline } from '@/components/ui';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 import { ChildCard } from './child-card';
@@ -30,11 +31,13 @@ export function ChildList({ items }: { items: readonly Child[] }): ReactNode {
           />
         </Inline>
       </Card>
-      {items.map((child) => (
-        <ChildCard key={child.id} child={child} />
-      ))}
+      <CardGrid>
+        {items.map((child) => (
+          <ChildCard key={child.id} child={child} />
+        ))}
+      </CardGrid>
     </>
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ figure: { minWidth: '45%', flexShrink: 1 } });

@@ -22,7 +22,7 @@ function NextAction({ child }: { child: Child }): ReactNode {
       return (
         <Inline>
           <Button
-            label="Add Fund"
+            label="Add funds"
             icon="plus"
             onPress={() => router.push({ pathname: '/add-fund', params })}
             style={styles.action}

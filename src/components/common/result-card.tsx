@@ -32,7 +32,12 @@ export function ResultCard({ headline, details, action }: ResultCardProps): Reac
       <View style={[styles.divider, { backgroundColor: onGradient }]} />
       <Inline>
         {details.map((detail) => (
-          <Figure key={detail.label} {...detail} tone="onGradient" style={styles.detail} />
+          <Figure
+            key={detail.label}
+            {...detail}
+            tone="onGradient"
+            style={[styles.detail, details.length > 2 && styles.narrowDetail]}
+          />
         ))}
       </Inline>
     </HeadlineCard>
@@ -43,4 +48,5 @@ const styles = StyleSheet.create({
   headline: { flexGrow: 1, flexShrink: 1 },
   divider: { height: StyleSheet.hairlineWidth, opacity: 0.3 },
   detail: { minWidth: '45%', flexShrink: 1 },
+  narrowDetail: { minWidth: '30%' },
 });

@@ -5,6 +5,7 @@ import { Columns } from '@/components/common/columns';
 import { HomeChartCard } from '@/components/plan/home-chart-card';
 import { Banner } from '@/components/ui';
 import { PensionerSummary } from '@/components/withdrawals/pensioner-summary';
+import { RecentWithdrawals } from '@/components/withdrawals/recent-withdrawals';
 import { UnresolvedWithdrawalBanner } from '@/components/withdrawals/unresolved-withdrawal-banner';
 import { ChildrenSummary } from './children-summary';
 import { GettingStarted } from './getting-started';
@@ -30,9 +31,23 @@ const CONTRIBUTOR_SHORTCUTS: Shortcut[] = [
 
 const PENSIONER_SHORTCUTS: Shortcut[] = [
   STATEMENTS_SHORTCUT,
-  { label: 'Bank account', icon: 'briefcase', tone: 'primary', href: '/bank-account' },
+  { label: 'Bank account', icon: 'home', tone: 'primary', href: '/bank-account' },
   { label: 'Get help', icon: 'phone', tone: 'success', href: '/support' },
 ];
+
+/** A pensioner's withdrawals have their own list, so Recent activity omits them. */
+function RecentLists({ home }: { home: Home }): ReactNode {
+  const withdrawals = home.pensionerSummary?.recentWithdrawals ?? [];
+  if (withdrawals.length === 0)
+    return <RecentTransactions transactions={home.recentTransactions} />;
+  const otherTransactions = home.recentTransactions.filter(({ kind }) => kind !== 'withdrawal');
+  return (
+    <>
+      <RecentWithdrawals withdrawals={withdrawals} />
+      {otherTransactions.length > 0 && <RecentTransactions transactions={otherTransactions} />}
+    </>
+  );
+}
 
 export function HomeContent({ home }: { home: Home }): ReactNode {
   const { account, pensionerSummary } = home;
@@ -44,7 +59,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
       <PendingPaymentsNotice count={home.pendingPaymentCount} />
       {home.hasEmployerInvitation && (
         <Banner
-          icon="users"
+          icon="briefcase"
           message="An employer asks to pay into your pension."
           action={{ label: 'Review', onPress: () => router.push('/employers') }}
         />
@@ -60,7 +75,7 @@ export function HomeContent({ home }: { home: Home }): ReactNode {
         }
         end={
           <>
-            <RecentTransactions transactions={home.recentTransactions} />
+            <RecentLists home={home} />
             <HomeChartCard totals={home.monthlyTotals} />
           </>
         }

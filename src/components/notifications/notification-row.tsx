@@ -1,12 +1,12 @@
 import type { Notification } from '@rumbu/contract/api/notifications';
 import { useMutation } from '@tanstack/react-query';
 import { format } from 'date-fns/format';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Row, Text } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 import { markNotificationRead } from '@/services/notifications';
+import { openRoute } from '@/utils/navigation';
 import { getNotificationHref, NOTIFICATION_SUBJECTS } from './subjects';
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
@@ -21,7 +21,7 @@ export function NotificationRow({ notification }: { notification: Notification }
 
   function openSubject(): void {
     if (!isRead) markRead(id);
-    router.push(getNotificationHref(notification));
+    openRoute(getNotificationHref(notification));
   }
 
   const time = format(createdAt, 'HH:mm');

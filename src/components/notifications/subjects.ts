@@ -25,7 +25,7 @@ export const NOTIFICATION_SUBJECTS: Record<NotificationSubject, SubjectDefinitio
     getRecordHref: (paymentId) => ({ pathname: '/payment', params: { paymentId } }),
   },
   kyc: { icon: 'user-check', tone: 'info', href: '/kyc' },
-  bankAccount: { icon: 'briefcase', tone: 'info', href: '/bank-account' },
+  bankAccount: { icon: 'home', tone: 'info', href: '/bank-account' },
   withdrawal: {
     icon: 'arrow-up-right',
     tone: 'warning',
@@ -41,7 +41,7 @@ export const NOTIFICATION_SUBJECTS: Record<NotificationSubject, SubjectDefinitio
     getRecordHref: (childId) => ({ pathname: '/child', params: { childId } }),
   },
   referral: { icon: 'gift', tone: 'success', href: '/referrals' },
-  employer: { icon: 'users', tone: 'info', href: '/employers' },
+  employer: { icon: 'briefcase', tone: 'info', href: '/employers' },
   security: { icon: 'shield', tone: 'danger', href: '/devices' },
   profile: { icon: 'user', tone: 'info', href: '/profile' },
   closure: { icon: 'user-x', tone: 'neutral', href: '/close-account' },

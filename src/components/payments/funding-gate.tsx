@@ -48,7 +48,7 @@ export function FundingGate({ children, ...header }: FundingGateProps): ReactNod
         icon="user-check"
         title="Open your pension first"
         message="Send us your identity details. You can pay in straight away, while we check them."
-        action={{ label: 'Verify my identity', onPress: () => router.replace('/kyc') }}
+        action={{ label: 'Verify your identity', onPress: () => router.replace('/kyc') }}
       />
     </Screen>
   );

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Banner, type Action } from '@/components/ui';
 
 const REMEDY_ACTIONS: Record<NonNullable<Restriction['remedy']>, Action> = {
-  kyc: { label: 'Verify my identity', onPress: () => router.push('/kyc') },
+  kyc: { label: 'Verify your identity', onPress: () => router.push('/kyc') },
   bankAccount: { label: 'Change bank account', onPress: () => router.push('/bank-account') },
   addFund: { label: 'Add funds', onPress: () => router.push('/add-fund') },
   transfers: { label: 'See my transfer', onPress: () => router.dismissTo('/transfers') },

@@ -9,6 +9,7 @@ import {
 import type { Schedule } from '@rumbu/contract/api/schedules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardGrid } from '@/components/common/card-grid';
 import { Card, Figure, IconDisc, MessageView, Text } from '@/components/ui';
 import { ScheduleCard } from './schedule-card';
 
@@ -49,9 +50,11 @@ export function ScheduleList({
           </Text>
         </View>
       </Card>
-      {schedules.map((schedule) => (
-        <ScheduleCard key={schedule.id} schedule={schedule} today={today} />
-      ))}
+      <CardGrid>
+        {schedules.map((schedule) => (
+          <ScheduleCard key={schedule.id} schedule={schedule} today={today} />
+        ))}
+      </CardGrid>
     </>
   );
 }

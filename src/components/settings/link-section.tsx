@@ -1,6 +1,7 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Card, Row, Section, type RowProps } from '@/components/ui';
+import { openRoute } from '@/utils/navigation';
 
 export interface SectionLink extends Pick<RowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   href: Href;
@@ -17,7 +18,7 @@ export function LinkSection({ title, links, children }: LinkSectionProps): React
     <Section title={title}>
       <Card variant="rows">
         {links.map(({ href, ...rowProps }) => (
-          <Row key={rowProps.title} {...rowProps} onPress={() => router.navigate(href)} />
+          <Row key={rowProps.title} {...rowProps} onPress={() => openRoute(href)} />
         ))}
         {children}
       </Card>

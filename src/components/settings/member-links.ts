@@ -14,7 +14,7 @@ export const SAVING_LINKS: SectionLink[] = [
   {
     title: 'Employers',
     subtitle: 'Choose who can pay in for you',
-    icon: 'users',
+    icon: 'briefcase',
     tone: 'info',
     href: '/employers',
   },
@@ -70,7 +70,7 @@ export function listAccountLinks(home: Home | undefined): SectionLink[] {
     {
       title: 'Bank account',
       subtitle: home && KYC_STATUS_LABELS[home.bankAccountStatus].label,
-      icon: 'briefcase',
+      icon: 'home',
       tone: 'info',
       href: '/bank-account',
     },

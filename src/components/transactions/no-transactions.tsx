@@ -10,7 +10,7 @@ export function NoTransactions({ accountId }: { accountId?: string }): ReactNode
       title="No transactions yet – add funds"
       message={`You can start with as little as ${formatNaira(MIN_CONTRIBUTION)}.`}
       action={{
-        label: 'Make a contribution',
+        label: 'Add funds',
         onPress: () => router.push({ pathname: '/add-fund', params: { accountId } }),
       }}
     />

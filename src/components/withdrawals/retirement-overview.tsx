@@ -19,7 +19,7 @@ const CONSEQUENCES: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'home',
     title: 'Home shows what you can withdraw',
-    text: 'Your latest payouts are there too.',
+    text: 'Your latest withdrawals are there too.',
   },
 ];
 

@@ -38,10 +38,10 @@ export async function restartApp(page: Page) {
   await unlockApp(page);
 }
 
-/** Fills Record Contribution from the tab bar, and stops at its confirmation. */
+/** Fills Record contribution from the tab bar, and stops at its confirmation. */
 export async function enterContribution(page: Page, memberName: string, amount: string) {
   await openTab(page, 'Record');
-  await page.getByRole('heading', { name: 'Record Contribution' }).waitFor();
+  await page.getByRole('heading', { name: 'Record contribution' }).waitFor();
   await pressButton(page, new RegExp(memberName));
   await page.getByRole('textbox', { name: 'Amount' }).fill(amount);
   await pressButton(page, 'Continue');
@@ -61,7 +61,7 @@ export async function pickPhoto(page: Page, fieldName: string, sampleFileName: s
   await field.getByRole('button', { name: 'Retake' }).waitFor();
 }
 
-/** Fills and submits Add Member for Hauwa Garba, starting from the Dashboard. */
+/** Fills and submits Add member for Hauwa Garba, starting from the Dashboard. */
 export async function registerNewMember(page: Page, email: string) {
   await pressButton(page, 'Add member');
   await page.getByRole('textbox', { name: 'Full name' }).fill('Hauwa Garba');

@@ -56,7 +56,7 @@ export const AGENT_SCREENS = defineScreens(
     'choose-member': {
       route: 'record-contribution',
       taps: [byTab('Record')],
-      marker: byHeading('Record Contribution'),
+      marker: byHeading('Record contribution'),
       emptyEmail: NEW_AGENT_EMAIL,
     },
     'record-contribution': {

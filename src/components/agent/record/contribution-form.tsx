@@ -25,7 +25,7 @@ import {
 import { useAgentWorkspace } from '@/contexts/agent-workspace';
 import { ConfirmContributionDialog } from './confirm-dialog';
 
-export const RECORD_HEADER = { title: 'Record Contribution', navigation: 'close' } as const;
+export const RECORD_HEADER = { title: 'Record contribution', navigation: 'close' } as const;
 
 export interface ContributionFormProps {
   member: Pick<MemberDetail, 'id' | 'fullName' | 'memberNumber' | 'recentTransactions'>;

@@ -8,7 +8,7 @@ import type { RegistrationValues } from '@/offline/agent/queue-items';
 import { StepFields } from './step-fields';
 import type { RegistrationStep } from './steps';
 
-export const ADD_MEMBER_TITLE = 'Add Member';
+export const ADD_MEMBER_TITLE = 'Add member';
 
 interface StepScreenProps extends PropsWithChildren {
   step: RegistrationStep;
