@@ -3,7 +3,6 @@ import fastifyCookie from '@fastify/cookie';
 import fastifyCors from '@fastify/cors';
 import fastifyHelmet from '@fastify/helmet';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { Dependencies } from './dependencies';
 import { NotFoundError } from './errors';
 import { features } from './features';
@@ -27,7 +26,6 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
   });
   app.decorate('endpoints', []);
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new NotFoundError('page');

@@ -28,6 +28,7 @@ export function createPool(connectionString: string, size: number, logger: Logge
     max: size,
     connectionTimeoutMillis: 10_000,
     types,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook, though its type returns void.
     onConnect: (client) => client.query(PLANNER_SETTINGS),
   });
   // Without these listeners, a dropped connection is an uncaught exception.

@@ -19,7 +19,7 @@ import {
   hasLaterRequest,
   isRequestVisibleTo,
 } from '../requests/employer-decisions';
-import { matchesUserSearch } from '../members/search';
+import { listMatchingUserIds } from '../members/search';
 import { listStateChanges } from '../requests/timeline';
 import { selectWithdrawals, toWithdrawal, type WithdrawalRow } from './queries';
 
@@ -107,9 +107,11 @@ export async function listWithdrawalQueue(
 ): Promise<Page<StaffWithdrawal>> {
   let query = selectQueuedWithdrawals(dependencies, actor).where(QUEUE_CONDITIONS[queue]);
   if (search) {
-    query = query.where((expression) =>
-      expression('transactions.reference', '=', search.toUpperCase()).or(matchesUserSearch(search)),
-    );
+    const memberIds = await listMatchingUserIds(dependencies.db, search);
+    query = query.where(sql<boolean>`(
+      withdrawals.member_id = any (${memberIds})
+      or withdrawals.transaction_id = (select id from transactions where reference = ${search.toUpperCase()})
+    )`);
   }
   const order = queue === 'paid' || queue === 'rejected' ? 'desc' : 'asc';
   const page = await fetchPage(query, pageQuery, { table: 'withdrawals', order });
