@@ -7,6 +7,7 @@ import { ScreenBreadcrumbs } from '@/components/system/screen-breadcrumbs';
 import { UpdateGate } from '@/components/system/update-gate';
 import { usePalette } from '@/contexts/appearance';
 import { SessionProvider, useSession } from '@/contexts/session';
+import { useHomePrefetch } from '@/hooks/use-home-prefetch';
 
 export { CrashScreen as ErrorBoundary } from '@/components/system/crash-screen';
 
@@ -38,6 +39,7 @@ function RootStack(): ReactNode {
 /** Mounts once the theme and the stored session are loaded. */
 function AppContent(): ReactNode {
   useEffect(() => SplashScreen.hide(), []);
+  useHomePrefetch();
   return (
     <UpdateGate>
       <LockGate>

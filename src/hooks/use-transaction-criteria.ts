@@ -1,7 +1,7 @@
 import type { TransactionFilter } from '@rumbu/contract/api/transactions';
 import { useDebouncedValue } from '@rumbu/contract/react/use-debounced-value';
 import { useState } from 'react';
-import type { TransactionCriteria } from '@/services/transactions';
+import { DEFAULT_TRANSACTION_FILTER, type TransactionCriteria } from '@/services/transactions';
 
 export interface TransactionCriteriaState {
   /** Its `search` follows `searchText` after each pause in typing. */
@@ -18,7 +18,7 @@ export function useTransactionCriteria(): TransactionCriteriaState {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   // Until a chip is chosen, a search covers every type: "withdrawal" must find withdrawals.
-  const filter = selectedFilter ?? (search ? 'all' : 'contributions');
+  const filter = selectedFilter ?? (search ? 'all' : DEFAULT_TRANSACTION_FILTER);
   return {
     criteria: { accountId, filter, search },
     searchText,

@@ -10,7 +10,10 @@ import {
   type EndpointQuery,
   type PagedQuery,
 } from '@rumbu/contract/react/queries';
+import { queryClient } from '@/config/query-client';
 import { callApi, createQuery } from './api';
+
+export const DEFAULT_TRANSACTION_FILTER: TransactionFilter = 'contributions';
 
 export interface TransactionCriteria {
   /** The default is the member's own account. */
@@ -26,6 +29,11 @@ export function createTransactionsQuery(
   return createPagedQuery([endpoint.path, criteria], (cursor) =>
     callApi(endpoint, { query: { ...criteria, cursor } }),
   );
+}
+
+export function prefetchTransactions(): void {
+  const query = createTransactionsQuery({ filter: DEFAULT_TRANSACTION_FILTER });
+  void queryClient.prefetchInfiniteQuery(query);
 }
 
 export function createReceiptQuery(transactionId: string): EndpointQuery<Receipt> {

@@ -5,21 +5,26 @@ import { TabNavigator } from '@/components/common/tab-navigator';
 import { BellButton } from '@/components/notifications/bell-button';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { homeQuery } from '@/services/home';
+import { prefetchTransactions } from '@/services/transactions';
 
 const TABS: TabDefinition[] = [
   { name: 'home', label: 'Home', icon: 'home' },
-  { name: 'transactions', label: 'Transactions', icon: 'list' },
+  { name: 'transactions', label: 'Transactions', icon: 'list', prefetchData: prefetchTransactions },
   { name: 'plan', label: 'Plan', icon: 'bar-chart-2' },
   { name: 'more', label: 'More', icon: 'menu' },
 ];
 
-export default function MemberTabsLayout(): ReactNode {
+function MemberBellButton(): ReactNode {
   const { data: home } = useScreenQuery(homeQuery);
+  return <BellButton unreadCount={home?.unreadCount} />;
+}
+
+export default function MemberTabsLayout(): ReactNode {
   return (
     <TabNavigator
       tabs={TABS}
       mainAction={{ label: 'Add Fund', onPress: () => router.push('/add-fund') }}
-      topBarAction={<BellButton unreadCount={home?.unreadCount} />}
+      topBarAction={<MemberBellButton />}
     />
   );
 }

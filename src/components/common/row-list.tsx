@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { CORNER, GUTTER, SPACE } from '@/constants/tokens';
@@ -7,6 +7,7 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 
 export interface RowListProps<Item> {
   items: readonly Item[];
+  /** While this and `getGroupTitle` keep their identity, unchanged rows are not rendered again. */
   renderRow: (item: Item) => ReactNode;
   /** Neighbouring items with the same title share one card under that title. */
   getGroupTitle?: (item: Item) => string;
@@ -17,35 +18,57 @@ export interface RowListProps<Item> {
   onEndReached?: () => void;
 }
 
+interface RowCellProps<Item> extends Pick<RowListProps<Item>, 'renderRow' | 'getGroupTitle'> {
+  item: Item;
+  previousItem?: Item;
+  nextItem?: Item;
+}
+
+function RowCell<Item>(props: RowCellProps<Item>): ReactNode {
+  const { item, previousItem, nextItem, renderRow, getGroupTitle } = props;
+  const { card, hairline } = usePalette();
+  const title = getGroupTitle?.(item);
+  const isOutsideGroup = (neighbour?: Item): boolean =>
+    !neighbour || getGroupTitle?.(neighbour) !== title;
+  const isFirst = isOutsideGroup(previousItem);
+  return (
+    <>
+      {isFirst && title !== undefined && (
+        <Text role="heading" variant="capitals" tone="muted" style={styles.groupTitle}>
+          {title}
+        </Text>
+      )}
+      <View
+        style={[
+          { backgroundColor: card, borderColor: hairline },
+          styles.row,
+          isFirst && styles.firstRow,
+          isOutsideGroup(nextItem) && styles.lastRow,
+        ]}
+      >
+        {renderRow(item)}
+      </View>
+    </>
+  );
+}
+
+// `memo` drops the type parameter.
+const MemoizedRowCell = memo(RowCell) as typeof RowCell;
+
 /** A virtualised list whose rows are drawn as cards. Use it in a `Screen` with `isScrollable={false}`. */
 export function RowList<Item extends { id: string }>(props: RowListProps<Item>): ReactNode {
   const { items, renderRow, getGroupTitle, header, footer, empty, onRefresh, onEndReached } = props;
-  const { card, hairline } = usePalette();
   const refreshProps = usePullToRefresh(onRefresh);
 
   function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
-    const title = getGroupTitle?.(item);
-    const isOutsideGroup = (neighbour?: Item): boolean =>
-      !neighbour || getGroupTitle?.(neighbour) !== title;
-    const isFirst = isOutsideGroup(items[index - 1]);
     return (
-      <View>
-        {isFirst && title !== undefined && (
-          <Text role="heading" variant="capitals" tone="muted" style={styles.groupTitle}>
-            {title}
-          </Text>
-        )}
-        <View
-          style={[
-            { backgroundColor: card, borderColor: hairline },
-            styles.row,
-            isFirst && styles.firstRow,
-            isOutsideGroup(items[index + 1]) && styles.lastRow,
-          ]}
-        >
-          {renderRow(item)}
-        </View>
-      </View>
+      <MemoizedRowCell
+        item={item}
+        previousItem={items[index - 1]}
+        nextItem={items[index + 1]}
+        renderRow={renderRow}
+        getGroupTitle={getGroupTitle}
+      />
     );
   }
 

@@ -13,6 +13,8 @@ export interface TabDefinition {
   label: string;
   icon: IconName;
   badgeCount?: number;
+  /** Called when a finger lands on the tab, before its screen mounts. */
+  prefetchData?: () => void;
 }
 
 export interface TabBarContent {
@@ -50,7 +52,7 @@ export function TabBar({
   const itemStyle = [styles.item, !isRail && styles.barItem];
   const colors = { backgroundColor: palette.card, borderColor: palette.hairline };
 
-  const tabItems = tabs.map(({ name, label, icon, badgeCount = 0 }) => {
+  const tabItems = tabs.map(({ name, label, icon, badgeCount = 0, prefetchData }) => {
     const isActive = state.routes[state.index]?.name === name;
     return (
       <Touchable
@@ -58,6 +60,7 @@ export function TabBar({
         role="tab"
         aria-selected={isActive}
         aria-label={badgeCount > 0 ? `${label}, ${badgeCount} waiting` : label}
+        onPressIn={prefetchData}
         onPress={() => navigation.navigate(name)}
         style={itemStyle}
       >

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import type { Transaction } from '@rumbu/contract/api/transactions';
+import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListSelection } from '@/components/common/list-detail';
 import { PagedList } from '@/components/common/paged-list';
@@ -39,9 +40,43 @@ function EmptyResult({ state }: { state: TransactionCriteriaState }): ReactNode 
   );
 }
 
+interface SelectableRowProps extends Pick<ListSelection, 'onSelect'> {
+  transaction: Transaction;
+  isSelected: boolean;
+}
+
+const SelectableRow = memo(function SelectableRow(props: SelectableRowProps): ReactNode {
+  const { transaction, isSelected, onSelect } = props;
+  return (
+    <TransactionRow
+      transaction={transaction}
+      timestamp="time"
+      isSelected={isSelected}
+      onPress={() => onSelect(transaction.id)}
+    />
+  );
+});
+
+function getDayTitle(transaction: Transaction): string {
+  return formatDayTitle(transaction.createdAt);
+}
+
 export function TransactionList({ selectedId, onSelect }: ListSelection): ReactNode {
   const state = useTransactionCriteria();
   const query = usePagedScreenQuery(createTransactionsQuery(state.criteria));
+  const isOutdated = query.isPlaceholderData;
+  const renderRow = useCallback(
+    (transaction: Transaction) => (
+      <View style={isOutdated && styles.outdatedRow}>
+        <SelectableRow
+          transaction={transaction}
+          isSelected={transaction.id === selectedId}
+          onSelect={onSelect}
+        />
+      </View>
+    ),
+    [isOutdated, selectedId, onSelect],
+  );
   return (
     <PagedList
       query={query}
@@ -51,18 +86,9 @@ export function TransactionList({ selectedId, onSelect }: ListSelection): ReactN
           <PendingPaymentsBanner />
         </>
       }
-      empty={query.isPlaceholderData ? <LoadingView /> : <EmptyResult state={state} />}
-      getGroupTitle={(transaction) => formatDayTitle(transaction.createdAt)}
-      renderRow={(transaction) => (
-        <View style={query.isPlaceholderData && styles.outdatedRow}>
-          <TransactionRow
-            transaction={transaction}
-            timestamp="time"
-            isSelected={transaction.id === selectedId}
-            onPress={() => onSelect(transaction.id)}
-          />
-        </View>
-      )}
+      empty={isOutdated ? <LoadingView /> : <EmptyResult state={state} />}
+      getGroupTitle={getDayTitle}
+      renderRow={renderRow}
     />
   );
 }
