@@ -5,4 +5,14 @@ const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 // These values are inlined at build time, so a change must invalidate Metro's cache.
 config.cacheVersion = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join();
 
+// Evaluates a module at its first use instead of at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: true,
+    // Every screen needs the first three. Inlining the last bundles its CommonJS build as well.
+    nonInlinedRequires: ['react', 'react/jsx-runtime', 'react-native', '@sentry/core'],
+  },
+});
+
 module.exports = config;

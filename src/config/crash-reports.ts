@@ -1,6 +1,13 @@
-import { init as initializeSentry } from '@sentry/react-native';
+import { addBreadcrumb, captureException, init as initializeSentry } from '@sentry/react-native';
 import { INSTALLED_VERSION } from '@/services/app-version';
-import { sanitizeBreadcrumb, sanitizeEvent } from '@/utils/crash-report-filter';
+import {
+  sanitizeBreadcrumb,
+  sanitizeEvent,
+  SCREEN_BREADCRUMB_CATEGORY,
+} from '@/utils/crash-report-filter';
+
+// The first call into the SDK evaluates all of it, so a build without a DSN makes none.
+let isStarted = false;
 
 export function startCrashReports(dsn: string): void {
   initializeSentry({
@@ -15,4 +22,13 @@ export function startCrashReports(dsn: string): void {
     beforeBreadcrumb: sanitizeBreadcrumb,
     beforeSend: sanitizeEvent,
   });
+  isStarted = true;
+}
+
+export function reportCrash(error: unknown): void {
+  if (isStarted) captureException(error);
+}
+
+export function recordScreenBreadcrumb(routeName: string): void {
+  if (isStarted) addBreadcrumb({ category: SCREEN_BREADCRUMB_CATEGORY, message: routeName });
 }

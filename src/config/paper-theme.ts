@@ -1,13 +1,14 @@
 import type { Palette } from '@rumbu/contract/design';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
+/** Both modes extend `DefaultTheme`: importing `MD3DarkTheme` evaluates every Paper component. */
 export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
   const { card, tones } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: isDark,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: tones.primary.color,
       onPrimary: palette.onPrimary,
       primaryContainer: tones.primary.tint,
@@ -18,6 +19,8 @@ export function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
       onSurface: palette.text,
       surfaceVariant: palette.inset,
       onSurfaceVariant: palette.muted,
+      surfaceDisabled: palette.inset,
+      onSurfaceDisabled: palette.fieldBorder,
       outline: palette.fieldBorder,
       outlineVariant: palette.hairline,
       error: tones.danger.color,

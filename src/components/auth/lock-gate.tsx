@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { NoticeHost } from '@/components/ui';
@@ -20,6 +20,8 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const device = useDevice();
   const { isLocked, lockReason, store } = useSession();
   const isCoveringScreen = isLocked && lockReason !== 'launch';
+  // Deferred, so that the first screen's request is sent before the navigators mount.
+  const isLaunching = useDeferredValue(lockReason === 'launch');
   useIdleLock();
 
   useEffect(() => {
@@ -50,10 +52,10 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
         style={[styles.fill, isLocked && styles.covered]}
       >
         {/* Dialogs render in this host, under the cover. */}
-        <Portal.Host>{lockReason !== 'launch' && children}</Portal.Host>
+        <Portal.Host>{!isLaunching && children}</Portal.Host>
         <NoticeHost />
       </View>
-      {isLocked && (
+      {(isLocked || isLaunching) && (
         <View style={StyleSheet.absoluteFill}>
           <UnlockScreen />
         </View>

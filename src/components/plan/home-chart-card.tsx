@@ -1,6 +1,6 @@
 import type { ContributionTotal } from '@rumbu/contract/api/reports';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { BarChart } from '@/components/charts/bar-chart';
 import { Card, Section } from '@/components/ui';
 import { usePreference } from '@/hooks/use-preference';
@@ -9,7 +9,9 @@ import { hasContributions, toContributionPoint } from './contribution-points';
 /** Home's chart of monthly `totals`. It renders nothing while all of them are zero. */
 export function HomeChartCard({ totals }: { totals: readonly ContributionTotal[] }): ReactNode {
   const [areAmountsHidden] = usePreference('areAmountsHidden');
-  const points = totals.map((total) => toContributionPoint(total, 'month'));
+  // The balance is painted first: the chart and its SVG library follow in a second render.
+  const deferredTotals = useDeferredValue(totals, []);
+  const points = deferredTotals.map((total) => toContributionPoint(total, 'month'));
   if (!points.some(hasContributions)) return null;
   return (
     <Section

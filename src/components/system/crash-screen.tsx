@@ -1,15 +1,13 @@
-import { captureException } from '@sentry/react-native';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AppFrame } from '@/components/common/app-frame';
+import { reportCrash } from '@/config/crash-reports';
 import { queryClient } from '@/config/query-client';
 import { BlockingScreen } from './blocking-screen';
 
 /** The root layout's error boundary. It replaces that layout, so it mounts its own providers. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
-  useEffect(() => {
-    captureException(error);
-  }, [error]);
+  useEffect(() => reportCrash(error), [error]);
 
   function restartApp(): void {
     // A cached response may have caused the crash.
