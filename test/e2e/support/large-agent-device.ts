@@ -15,7 +15,11 @@ const FIRST_NAMES = ['Amina', 'Chinedu', 'Ọláolúwa', 'Blessing', 'Tunde', 'H
 const SURNAMES = ['Yusuf', 'Obi', 'Bello', 'Etim', 'Afolabi', 'Garba', 'Nwosu', 'Adeyemi'];
 
 /** Verified members with three transactions each, which is the most that the cache keeps. */
-async function createAssignedMembers(stack: TestStack, agentId: string, memberCount: number) {
+export async function createAssignedMembers(
+  stack: TestStack,
+  agentId: string,
+  memberCount: number,
+) {
   const { id: pfaId } = await createPfa(stack.dependencies);
   return runInTransaction(stack.dependencies, async (scope) => {
     const members = [];
