@@ -2,7 +2,7 @@ import { employeesApi } from '@rumbu/contract/staff/employees';
 import { createEmployerUser } from '../../dev/factories/employers';
 import { publishTodaysPrice } from '../../dev/factories/pfas';
 import { createMember, createSampleUser } from '../../dev/factories/users';
-import { createPensioner } from '../../dev/factories/withdrawals';
+import { createPensioner, submitWithdrawal } from '../../dev/factories/withdrawals';
 import { signIn, unlockApp } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { createFundedMember } from './support/member';
