@@ -60,6 +60,13 @@ async function saveConsentedCard(
   { card }: GatewayPayment,
 ): Promise<string | null> {
   if (!savesCard || !card?.token) return null;
+  // A failed payment can succeed late, after its member has left.
+  const { status } = await dependencies.db
+    .selectFrom('users')
+    .select('status')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (status === 'closed') return null;
   const { brand, last4, token } = card;
   return saveCard(dependencies, { userId, brand, last4, providerToken: token });
 }

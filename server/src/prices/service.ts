@@ -16,6 +16,7 @@ import { ConflictError, NotFoundError, RefusalError } from '../errors';
 import { correctPrice } from '../ledger/price-corrections';
 import { publishPrice } from '../ledger/prices';
 import { notifyUsers } from '../notifications/notify';
+import { reopenFundedMemberships } from '../profile/reopening';
 
 /** Compares `price` with the closest earlier price, or else the closest later one, or else its own date's. */
 async function assertSmallMove(
@@ -91,6 +92,7 @@ export async function correctReviewedPrice(
   if (!isLargeMoveConfirmed) await assertSmallMove(scope.db, pfaId, priceDate, price);
 
   const memberIds = await correctPrice(scope, priceId, price);
+  await reopenFundedMemberships(scope);
   const body =
     `The unit price of ${pfaName} for ${formatDate(priceDate)} was corrected from ₦${oldPrice} to ` +
     `₦${price}. We adjusted your units to match. The amounts you paid in or took out are unchanged.`;
