@@ -7,10 +7,11 @@ import { countRows } from '../database/count';
 import { fetchPage, mapPage } from '../database/pagination';
 import type { TransactionScope } from '../dependencies';
 import { ConflictError, NotFoundError, RefusalError } from '../errors';
-import { assertNotOwnRecord, assertPhotosClean } from '../kyc/decisions';
+import { assertPhotosClean } from '../kyc/decisions';
 import { findCurrentSubmission } from '../kyc/status';
 import { notifyUser } from '../notifications/notify';
 import { lockUser } from '../users/lock-user';
+import { assertNotOwnRecord } from '../users/own-record';
 import { findBankAccount } from './records';
 import type { StoredBankAccount } from './tables';
 
@@ -80,7 +81,8 @@ export async function decideBankAccount(
 ): Promise<void> {
   const { db } = scope;
   const { userId } = await getBankAccount(db, bankAccountId);
-  await assertNotOwnRecord(db, actor, await lockUser(scope, userId));
+  await lockUser(scope, userId);
+  await assertNotOwnRecord(db, actor, userId);
   // Read again under the lock, which another administrator or the member may have held.
   const bankAccount = await getBankAccount(db, bankAccountId);
   assertUndecided(bankAccount);

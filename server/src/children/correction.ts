@@ -8,6 +8,7 @@ import { ConflictError, RefusalError } from '../errors';
 import { notifyUser } from '../notifications/notify';
 import { lockUser } from '../users/lock-user';
 import { getVisibleMember } from '../users/visibility';
+import { assertNotOwnRecord } from '../users/own-record';
 import { assertDistinctFromSiblings, assertNotFutureDate } from './details';
 import { getChild } from './records';
 
@@ -21,6 +22,7 @@ export async function correctChild(
   { reason, ...values }: ChildCorrection,
 ): Promise<void> {
   await getVisibleMember(scope.db, actor, memberId);
+  await assertNotOwnRecord(scope.db, actor, memberId);
   await lockUser(scope, memberId);
   const previous = await getChild(scope, memberId, childId);
   const changedFields = CORRECTABLE_FIELDS.filter((name) => values[name] !== previous[name]);

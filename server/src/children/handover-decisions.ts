@@ -5,7 +5,6 @@ import { recordAuditEvent } from '../audit/record';
 import type { Actor } from '../auth/actor';
 import type { TransactionScope } from '../dependencies';
 import { ConflictError } from '../errors';
-import { assertNotOwnRecord } from '../kyc/decisions';
 import { findOwnAccount } from '../ledger/accounts';
 import { postHandover } from '../ledger/handover';
 import { hasOpenShortfall } from '../ledger/shortfalls';
@@ -13,6 +12,7 @@ import { notifyUser } from '../notifications/notify';
 import { hasPendingPayment } from '../payments/records';
 import { lockUser } from '../users/lock-user';
 import { getVisibleMember } from '../users/visibility';
+import { assertNotOwnRecord } from '../users/own-record';
 import { getHandoverReview } from './handover-queue';
 
 /** Locks both members, then stores and audits the outcome unless the handover is already decided. */
@@ -23,7 +23,8 @@ async function recordOutcome(
 ): Promise<HandoverReview> {
   const review = await getHandoverReview(scope, actor, id);
   for (const memberId of [review.parent.id, review.recipient.id].toSorted()) {
-    await assertNotOwnRecord(scope.db, actor, await lockUser(scope, memberId));
+    await lockUser(scope, memberId);
+    await assertNotOwnRecord(scope.db, actor, memberId);
   }
   await scope.db
     .updateTable('childHandovers')

@@ -2,9 +2,9 @@ import type { Decision } from '@rumbu/contract/staff/kyc';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connection';
 import type { TransactionScope } from '../dependencies';
-import { ConflictError, ForbiddenError } from '../errors';
-import type { User } from '../users/create-user';
+import { ConflictError } from '../errors';
 import { lockUser } from '../users/lock-user';
+import { assertNotOwnRecord } from '../users/own-record';
 import { getVisibleSubmission } from './review';
 import { applyKycDecision } from './status';
 import type { StoredKycSubmission } from './tables';
@@ -13,17 +13,6 @@ interface DecisionRequest {
   submissionId: string;
   decision: Decision;
   isOverrule: boolean;
-}
-
-/** A member of staff can also be a member, under the same email. */
-export async function assertNotOwnRecord(db: Database, actor: Actor, member: User): Promise<void> {
-  const reviewer = await db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', actor.userId)
-    .executeTakeFirstOrThrow();
-  if (reviewer.email !== member.email) return;
-  throw new ForbiddenError('This is your own membership. Someone else must decide it.');
 }
 
 /** An approval needs photos that the reviewer could open. */
@@ -73,7 +62,7 @@ export async function decideKyc(
   // Read again under the lock, which another reviewer may have held.
   const submission = await getVisibleSubmission(db, actor, submissionId);
   assertUndecided(submission, request);
-  await assertNotOwnRecord(db, actor, member);
+  await assertNotOwnRecord(db, actor, member.id);
   if (decision.status === 'verified') await assertPhotosClean(db, submission);
   await applyKycDecision(scope, { member, submission, decision, actor });
 }

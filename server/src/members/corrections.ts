@@ -13,6 +13,7 @@ import { rethrowEmailConflict, type User } from '../users/create-user';
 import { lockUser } from '../users/lock-user';
 import { startSecurityHold } from '../users/security-hold';
 import { getVisibleMember } from '../users/visibility';
+import { assertNotOwnRecord } from '../users/own-record';
 
 const CORRECTABLE_FIELDS = [
   { name: 'fullName', label: 'name' },
@@ -51,6 +52,7 @@ export async function correctMember(
   { reason, ...values }: MemberCorrection,
 ): Promise<void> {
   await getVisibleMember(scope.db, actor, memberId);
+  await assertNotOwnRecord(scope.db, actor, memberId);
   const previous = await lockUser(scope, memberId);
   if (values.dateOfBirth) assertAdult(scope, values.dateOfBirth);
   const corrected = await scope.db

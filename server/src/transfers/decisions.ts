@@ -12,6 +12,7 @@ import { notifyUser } from '../notifications/notify';
 import { getEmployerDecisionColumns } from '../requests/employer-decisions';
 import { lockRequester } from '../requests/requester';
 import { recordStateChange } from '../requests/timeline';
+import { assertNotOwnRecord } from '../users/own-record';
 import { getExpectedTransferDate } from './eligibility';
 import { getTransferRow, type TransferRow } from './queries';
 import { listCompletionBlockers, listTransferActions } from './queue';
@@ -84,6 +85,7 @@ export async function decideTransfer(
   const { transferId, action, ...details } = decision;
   const { memberId } = await getTransferRow(scope.db, actor, transferId);
   const account = await lockRequester(scope, memberId);
+  await assertNotOwnRecord(scope.db, actor, memberId);
   const transfer = await getTransferRow(scope.db, actor, transferId);
   const now = scope.clock.now();
   if (!listTransferActions(transfer, actor, now).includes(action)) {

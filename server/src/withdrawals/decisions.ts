@@ -17,6 +17,7 @@ import { notifyUser } from '../notifications/notify';
 import { getEmployerDecisionColumns } from '../requests/employer-decisions';
 import { lockRequester } from '../requests/requester';
 import { recordStateChange } from '../requests/timeline';
+import { assertNotOwnRecord } from '../users/own-record';
 import { findCurrentBankAccount, getWithdrawalEligibility } from './eligibility';
 import { getQueuedWithdrawal, listWithdrawalActions, type QueuedWithdrawal } from './queue';
 import type { WithdrawalTable } from './tables';
@@ -168,6 +169,7 @@ async function lockWithdrawal(
 ): Promise<QueuedWithdrawal> {
   const { memberId } = await getQueuedWithdrawal(scope, actor, withdrawalId);
   await lockRequester(scope, memberId);
+  await assertNotOwnRecord(scope.db, actor, memberId);
   await scope.db
     .selectFrom('withdrawals')
     .select('id')
