@@ -5,9 +5,9 @@ import { LockGate } from '@/components/auth/lock-gate';
 import { AppFrame } from '@/components/common/app-frame';
 import { ScreenBreadcrumbs } from '@/components/system/screen-breadcrumbs';
 import { UpdateGate } from '@/components/system/update-gate';
-import { usePalette } from '@/contexts/appearance';
 import { SessionProvider, useSession } from '@/contexts/session';
 import { useHomePrefetch } from '@/hooks/use-home-prefetch';
+import { useStackOptions } from '@/hooks/use-stack-options';
 
 export { CrashScreen as ErrorBoundary } from '@/components/system/crash-screen';
 
@@ -15,10 +15,9 @@ void SplashScreen.preventAutoHideAsync();
 
 function RootStack(): ReactNode {
   const { current, biometricsOffer } = useSession();
-  const contentStyle = { backgroundColor: usePalette().page };
   const role = current && !biometricsOffer ? current.user.role : null;
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle }}>
+    <Stack screenOptions={useStackOptions()}>
       <Stack.Screen name="index" options={{ animation: 'none' }} />
       <Stack.Protected guard={role === null}>
         <Stack.Screen name="(auth)" options={{ animation: 'none' }} />

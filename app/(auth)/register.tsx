@@ -8,7 +8,7 @@ import { NewPasswordField } from '@/components/auth/new-password-field';
 import { PersonalDetailsFields } from '@/components/auth/personal-details-fields';
 import { DiscardGuard } from '@/components/common/discard-guard';
 import { SubmitButton } from '@/components/common/submit-button';
-import { IconDisc, Text, TextField } from '@/components/ui';
+import { IconDisc, TextField } from '@/components/ui';
 import { startRegistration } from '@/services/auth';
 import { goBack } from '@/utils/navigation';
 
@@ -21,7 +21,6 @@ const INITIAL_VALUES = {
   referralCode: '',
   hasConsented: false,
 };
-const FIELD_NAMES = registrationSchema.keyof().options;
 
 export default function RegisterScreen(): ReactNode {
   const [challenge, setChallenge] = useState<EmailChallenge | null>(null);
@@ -31,17 +30,8 @@ export default function RegisterScreen(): ReactNode {
     onSubmit: async (registration) =>
       setChallenge({ ...(await startRegistration(registration)), email: registration.email }),
   });
-  // The form is taller than a phone, so the invalid field may be out of view.
-  const firstInvalidField = FIELD_NAMES.find((name) => form.bindField(name).error);
   const footer = (
     <>
-      {firstInvalidField && (
-        <Text variant="caption" tone="danger" align="center">
-          {firstInvalidField === 'hasConsented'
-            ? 'One thing is left: the tick box at the end of the form.'
-            : 'Correct the marked details to continue.'}
-        </Text>
-      )}
       <SubmitButton form={form} label="Create account" size="large" />
     </>
   );

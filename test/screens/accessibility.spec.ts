@@ -42,7 +42,14 @@ async function expectUsableOnSmallPhone(page: Page, { name }: Screen) {
 
 async function expectUsableAboveKeyboard(page: Page, { name }: Screen) {
   if ((await page.getByRole('textbox').or(page.getByRole('searchbox')).count()) === 0) return;
-  await page.setViewportSize(KEYBOARD_VIEWPORT);
+  // The keyboard covers the tab bar, so the bar takes none of the remaining height.
+  const [tabBarHeight = 0] = await page
+    .getByRole('tablist')
+    .evaluateAll((bars) => bars.map((bar) => bar.clientHeight));
+  await page.setViewportSize({
+    ...KEYBOARD_VIEWPORT,
+    height: KEYBOARD_VIEWPORT.height + tabBarHeight,
+  });
   await expectNoLayoutFaults(page, `${name}: above the keyboard`);
 }
 

@@ -3,7 +3,9 @@
   display: inline-flex;
   align-items: center;
   justify-content: center;
+  flex: none;
   gap: 8px;
+  max-width: 100%;
   min-height: var(--control-height);
   padding: 0 20px;
   border: 1px solid transparent;
@@ -12,7 +14,7 @@
   background: none;
   font-size: var(--font-control);
   font-weight: 700;
-  white-space: nowrap;
+  text-align: center;
   cursor: pointer;
   transition:
     background-color 120ms,

@@ -24,7 +24,7 @@
   padding-right: 20px;
 }
 
-.table th {
+.table :is(th, .button) {
   white-space: nowrap;
 }
 

@@ -1,5 +1,6 @@
 .banner {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
   padding: 12px 16px;
@@ -11,8 +12,9 @@
 
 .banner-text {
   display: grid;
-  flex: 1;
+  flex: 1 1 50%;
   min-width: 0;
+  overflow-wrap: anywhere;
 }
 
 .message {
@@ -20,6 +22,7 @@
   justify-items: center;
   gap: 8px;
   padding: 48px 20px;
+  overflow-wrap: anywhere;
   text-align: center;
 }
 

@@ -37,6 +37,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 8px;
+  max-width: 100%;
 }
 
 .inline[data-justify='end'] {

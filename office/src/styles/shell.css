@@ -149,6 +149,7 @@
 
 .tile .two-line {
   flex: 1;
+  overflow-wrap: anywhere;
 }
 
 .signed-out {

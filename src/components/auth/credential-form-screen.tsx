@@ -1,7 +1,7 @@
 import type { SchemaForm } from '@rumbu/contract/react/use-schema-form';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FormScreen } from '@/components/common/form-screen';
-import { Banner, Card, showNotice } from '@/components/ui';
+import { Banner, showNotice } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 
 type Credential = 'PIN' | 'password';
@@ -29,7 +29,7 @@ export function CredentialFormScreen({
       form={form}
       submitLabel={`Save new ${credential}`}
     >
-      <Card>{children}</Card>
+      {children}
       <Banner icon="shield" message="Saving signs out your other devices." />
     </FormScreen>
   );

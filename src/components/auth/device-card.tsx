@@ -1,7 +1,7 @@
 import { formatDate, formatDateTime } from '@rumbu/contract';
 import type { SignedInDevice } from '@rumbu/contract/api/auth';
 import type { ReactNode } from 'react';
-import { Button, Card, Row, StatusLabel, Text } from '@/components/ui';
+import { Button, Card, Row, Text } from '@/components/ui';
 
 interface DeviceCardProps {
   device: SignedInDevice;
@@ -26,7 +26,7 @@ export function DeviceCard({ device, isCurrent, onRevoke }: DeviceCardProps): Re
         tone={isCurrent ? 'success' : 'primary'}
         title={device.deviceName}
         subtitle={`Signed in ${formatDate(device.createdAt)}`}
-        trailing={isCurrent ? <StatusLabel label="This device" tone="success" /> : revokeButton}
+        status={isCurrent ? { label: 'This device', tone: 'success' } : undefined}
       >
         {!isCurrent && (
           <Text variant="caption" tone="muted">
@@ -34,6 +34,7 @@ export function DeviceCard({ device, isCurrent, onRevoke }: DeviceCardProps): Re
           </Text>
         )}
       </Row>
+      {!isCurrent && revokeButton}
     </Card>
   );
 }

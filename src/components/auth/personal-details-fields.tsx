@@ -44,7 +44,8 @@ export function PersonalDetailsFields({
       <CalendarField
         label="Date of birth"
         maxDate={latestDateOfBirth}
-        autoComplete={hasAutofill ? 'birthdate-full' : 'off'}
+        // @ts-expect-error React Native maps `bday` on Android and iOS, but its types omit it.
+        autoComplete={hasAutofill ? 'bday' : 'off'}
         {...bindField('dateOfBirth')}
       />
     </>

@@ -85,6 +85,8 @@ export function RowList<Item extends { id: string }>(props: RowListProps<Item>):
       onEndReachedThreshold={1}
       initialNumToRender={8}
       windowSize={5}
+      // A keyboard can then scroll a list whose rows are not controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
@@ -93,8 +95,8 @@ export function RowList<Item extends { id: string }>(props: RowListProps<Item>):
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: SPACE[8] },
-  header: { gap: SPACE[2] },
-  groupTitle: { paddingTop: SPACE[2], paddingLeft: SPACE[1] },
+  header: { gap: SPACE[3] },
+  groupTitle: { paddingTop: SPACE[3], paddingLeft: SPACE[1] },
   row: { borderWidth: StyleSheet.hairlineWidth, borderBottomWidth: 0, overflow: 'hidden' },
   firstRow: {
     marginTop: SPACE[2],

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GradientFill, Icon, Text, Touchable, type Action, type IconName } from '@/components/ui';
-import { CORNER, ELEVATION, SPACE } from '@/constants/tokens';
+import { CORNER, ELEVATION, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { CountBadge } from './count-badge';
@@ -33,6 +33,7 @@ function TabLabel({ label, isActive }: { label: string; isActive: boolean }): Re
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={1.1}
+      style={styles.label}
     >
       {label}
     </Text>
@@ -79,7 +80,7 @@ export function TabBar({
       role="tab"
       aria-selected={false}
       onPress={() => mainAction.onPress()}
-      style={[itemStyle, !isRail && styles.raisedItem]}
+      style={[styles.item, !isRail && styles.raisedItem]}
     >
       <View style={styles.disc}>
         <GradientFill colors={palette.buttonGradient} />
@@ -102,9 +103,9 @@ export function TabBar({
   const middleIndex = Math.ceil(tabItems.length / 2);
   return (
     <View role="tablist" style={[styles.bar, colors, { paddingBottom: insets.bottom }]}>
-      {tabItems.slice(0, middleIndex)}
+      <View style={styles.barSide}>{tabItems.slice(0, middleIndex)}</View>
       {mainItem}
-      {tabItems.slice(middleIndex)}
+      <View style={styles.barSide}>{tabItems.slice(middleIndex)}</View>
     </View>
   );
 }
@@ -114,10 +115,13 @@ const styles = StyleSheet.create({
   rail: { width: 104, borderRightWidth: StyleSheet.hairlineWidth },
   railItems: { paddingVertical: SPACE[3], gap: SPACE[2] },
   item: { alignItems: 'center', gap: 2, paddingVertical: SPACE[2] },
-  barItem: { flexGrow: 1, flexShrink: 1, flexBasis: '20%', minWidth: 'auto' },
-  raisedItem: { marginTop: -SPACE[6] },
+  // Equal sides centre the disc. Within a side, a longer label gets a wider tab.
+  barSide: { flex: 1, flexDirection: 'row' },
+  barItem: { flexGrow: 1, flexShrink: 1 },
+  label: { letterSpacing: -0.2 },
+  raisedItem: { minWidth: '20%', marginTop: -SPACE[6] },
   iconPill: {
-    width: 52,
+    width: TOUCH_TARGET,
     height: 30,
     borderRadius: CORNER.field,
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TEXT_STYLES } from '@/constants/tokens';
 import { Text, type TextTone } from './text';
 
 interface FigureProps {
@@ -26,14 +27,19 @@ export function Figure({
   tone = 'text',
   style,
 }: FigureProps): ReactNode {
+  const variant = value.length >= LONG_VALUE_LENGTH ? SMALLER_SIZES[size] : size;
+  // Beyond the display size, an amount would break between its digits.
+  const maxScale = TEXT_STYLES.display.fontSize / TEXT_STYLES[variant].fontSize;
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.figure, style]}>
       <Text variant="label" tone={tone === 'onGradient' ? tone : 'muted'}>
         {label}
       </Text>
-      <Text variant={value.length >= LONG_VALUE_LENGTH ? SMALLER_SIZES[size] : size} tone={tone}>
+      <Text variant={variant} tone={tone} maxFontSizeMultiplier={maxScale}>
         {value}
       </Text>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ figure: { maxWidth: '100%' } });

@@ -1,10 +1,11 @@
 import type { Tone } from '@rumbu/contract/design';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { Icon, type IconName } from './icon';
 import { IconDisc } from './icon-disc';
+import { StatusLabel } from './status-label';
 import { Text, type TextTone } from './text';
 import { Touchable } from './touchable';
 
@@ -17,6 +18,8 @@ export interface RowProps {
   leading?: ReactNode;
   value?: string;
   valueTone?: TextTone;
+  /** Sits beside the title, or below it when the text is large. */
+  status?: ComponentProps<typeof StatusLabel>;
   /** Replaces the chevron. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
   /** Tints the row, when it is unread or selected. */
@@ -43,6 +46,7 @@ export function Row(props: RowProps): ReactNode {
               {value}
             </Text>
           )}
+          {props.status && <StatusLabel {...props.status} />}
         </View>
         {subtitle !== undefined && (
           <Text variant="caption" tone="muted">
@@ -79,5 +83,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE[2],
   },
   // A long title wraps before `value` does, so that the amounts of a list stay in one column.
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '48%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '48%', maxWidth: '100%' },
 });

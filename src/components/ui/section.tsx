@@ -36,7 +36,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: SPACE[2] },
-  heading: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE[1] },
-  title: { flex: 1 },
-  action: { marginVertical: -SPACE[2] },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: SPACE[1] },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  action: { maxWidth: '100%', marginVertical: -SPACE[2] },
 });

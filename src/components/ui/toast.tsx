@@ -19,6 +19,8 @@ function ToastCard(props: BannerProps): ReactNode {
 }
 
 const TOAST_CONFIG: ToastConfig = {
+  // Until the first notice, the library mounts its default toast, which is wider than a small phone.
+  success: () => null,
   notice: ({ props }: ToastConfigParams<BannerProps>) => <ToastCard {...props} />,
 };
 

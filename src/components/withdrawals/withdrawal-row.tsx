@@ -7,7 +7,7 @@ import {
 } from '@rumbu/contract/api/withdrawals';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Row, StatusLabel, type IconName } from '@/components/ui';
+import { Row, type IconName } from '@/components/ui';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 
 const WITHDRAWAL_ICONS: Record<WithdrawalState, IconName> = {
@@ -40,7 +40,8 @@ export function WithdrawalRow({
       tone={status.tone}
       title={maskAmounts(formatNaira(withdrawal.amount))}
       subtitle={`${formatDate(withdrawal.createdAt)}\n${formatPayoutAccount(withdrawal.payoutAccount)}`}
-      trailing={<StatusLabel {...status} />}
+      status={status}
+      trailing={false}
       isHighlighted={isSelected}
       onPress={() => onSelect(withdrawal.id)}
     />
