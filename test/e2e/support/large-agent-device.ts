@@ -19,12 +19,13 @@ export async function createAssignedMembers(
   stack: TestStack,
   agentId: string,
   memberCount: number,
+  firstNames = FIRST_NAMES,
 ) {
   const { id: pfaId } = await createPfa(stack.dependencies);
   return runInTransaction(stack.dependencies, async (scope) => {
     const members = [];
     for (let index = 0; index < memberCount; index += 1) {
-      const fullName = `${FIRST_NAMES[index % FIRST_NAMES.length]} ${SURNAMES[index % SURNAMES.length]}`;
+      const fullName = `${firstNames[index % firstNames.length]} ${SURNAMES[index % SURNAMES.length]}`;
       const member = await createSampleUser(scope, 'member', { agentId, fullName });
       const accountId = await openAccount(scope, { ownerUserId: member.id, pfaId });
       members.push({ ...member, accountId, pfaId });
