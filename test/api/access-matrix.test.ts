@@ -48,7 +48,7 @@ let callers: Awaited<ReturnType<typeof createCallers>>;
 
 /** The access token of each kind of caller that a route can refuse outright. */
 async function createCallers() {
-  const strangers = await createParty(stack);
+  const otherParty = await createParty(stack);
   const { member, agent, administrator } = await createParty(stack);
   const { accessToken: lockedSession, refreshToken } = await openSession(stack, member);
   await callSignedOut(stack, authApi.lock, { refreshToken });
@@ -58,7 +58,7 @@ async function createCallers() {
     body: { reason: 'Left' },
   });
   const signedIn = {};
-  for (const role of ROLES) signedIn[role] = await createAccessToken(stack, strangers[role]);
+  for (const role of ROLES) signedIn[role] = await createAccessToken(stack, otherParty[role]);
   return { signedIn, unauthenticated: { signedOut: undefined, lockedSession, suspendedAgent } };
 }
 
@@ -112,7 +112,7 @@ describe.for(routeCases.map((routeCase) => [routeCase.title, routeCase] as const
   '%s',
   ([, routeCase]) => {
     const { endpoint, role, fields } = routeCase;
-    // The caller's party is a stranger to the owner. Its valid request is sent last, as the control
+    // The caller's party is unrelated to the owner. Its valid request is sent last, as the control
     // for the refused ones, which differ from it only in the token or in the owner's values.
     let party: Party;
     let sample: SampleRequest;

@@ -85,7 +85,7 @@ test.for([staffMembersApi.getMember, remittancesApi.confirmRemittance])(
 
 test('no reply to a file changes when a listed person becomes a member', async ({ stack }) => {
   const { callApi, previewFile } = await setUpEmployer(stack);
-  const email = 'stranger@example.com';
+  const email = 'unlinked@example.com';
   const body = toCsv('Name,Email', `Ini Etim,${email}`);
   const collectReplies = () =>
     Promise.all([
