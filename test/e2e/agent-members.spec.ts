@@ -101,7 +101,7 @@ test('a newly assigned member opens from the inbox, ready for a contribution', a
   const body = { agentId: agent.id, previousAgentId: null };
   await callOffice(staffAgentsApi.assignMember, { params: { memberId }, body });
   await pressButton(page, /^Notifications/);
-  await pressButton(page, /Sani Bako assigned to you/);
+  await pressButton(page, /Now assigned to you: Sani Bako/);
   await pressButton(page, 'Record contribution');
   await page.getByRole('textbox', { name: 'Amount' }).fill('5000');
   await pressButton(page, 'Continue');
