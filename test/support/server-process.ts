@@ -35,11 +35,15 @@ export function spawnServerProcess(
   environment: Record<string, string>,
   directory = REPOSITORY_DIRECTORY,
 ) {
-  const child = spawn(process.execPath, ['--enable-source-maps', 'server/dist/main.js'], {
-    cwd: directory,
-    env: { NODE_ENV: 'production', ...environment },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+  const child = spawn(
+    process.execPath,
+    ['--enable-source-maps', '--heap-growing-percent=30', 'server/dist/main.js'],
+    {
+      cwd: directory,
+      env: { NODE_ENV: 'production', ...environment },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    },
+  );
   const logLines: string[] = [];
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on('line', (line) => logLines.push(line));
