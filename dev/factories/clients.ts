@@ -26,3 +26,15 @@ export function createClient(stack: Stack, user?: { id: string }): ApiClient {
     return send({ ...request, accessToken: (await session.tokens).accessToken });
   });
 }
+
+export function getUserByEmail({ dependencies }: Stack, email: string): Promise<{ id: string }> {
+  return dependencies.db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+}
+
+export async function createClientByEmail(stack: Stack, email: string): Promise<ApiClient> {
+  return createClient(stack, await getUserByEmail(stack, email));
+}

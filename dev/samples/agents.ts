@@ -1,8 +1,7 @@
 import { staffAgentPaymentsApi } from '@rumbu/contract/staff/agent-payments';
 import { staffAgentsApi } from '@rumbu/contract/staff/agents';
-import type { ApiClient } from '@rumbu/contract/client';
 import { enrolSampleMember, recordAgentContribution } from '../factories/agents';
-import { createClient } from '../factories/clients';
+import { createClientByEmail, getUserByEmail } from '../factories/clients';
 import { createMember, createSampleUser, type MemberOptions } from '../factories/users';
 import type { Sample, SeedContext } from '../seed';
 import type { Stack } from '../stack';
@@ -21,19 +20,10 @@ const MEMBERS: (MemberOptions & { email: string })[] = [
   { email: 'tunde.afolabi@example.com', fullName: 'Tunde Afolabi' },
 ];
 
-function getUser({ dependencies }: Stack, email: string): Promise<{ id: string }> {
-  const query = dependencies.db.selectFrom('users').select('id').where('email', '=', email);
-  return query.executeTakeFirstOrThrow();
-}
-
-async function createClientFor(stack: Stack, email: string): Promise<ApiClient> {
-  return createClient(stack, await getUser(stack, email));
-}
-
 async function recordPayment(stack: Stack, memberEmail: string, amount: string): Promise<string> {
   const { id } = await recordAgentContribution(
-    await createClientFor(stack, FIRST_AGENT.email),
-    (await getUser(stack, memberEmail)).id,
+    await createClientByEmail(stack, FIRST_AGENT.email),
+    (await getUserByEmail(stack, memberEmail)).id,
     { amount, recordedAt: stack.clock.now().toISOString() },
   );
   return id;
@@ -44,7 +34,7 @@ function addPaymentSteps({ stack, addStep }: SeedContext, email: string, index: 
     addStep(daysAgo, async () => {
       const contributionId = await recordPayment(stack, email, String(2500 * (index + 1)));
       if (daysAgo < UNMATCHED_DAYS) return;
-      const callOffice = await createClientFor(stack, 'admin@example.com');
+      const callOffice = await createClientByEmail(stack, 'admin@example.com');
       await callOffice(staffAgentPaymentsApi.matchPayment, {
         params: { contributionId },
         body: { bankReference: `NIP-40${index}${daysAgo}` },
@@ -55,12 +45,12 @@ function addPaymentSteps({ stack, addStep }: SeedContext, email: string, index: 
 
 /** Leaves a payment under Held payments. */
 async function recordAfterReassignment(stack: Stack): Promise<void> {
-  const callOffice = await createClientFor(stack, 'admin@example.com');
+  const callOffice = await createClientByEmail(stack, 'admin@example.com');
   await callOffice(staffAgentsApi.assignMember, {
-    params: { memberId: (await getUser(stack, REASSIGNED_MEMBER.email)).id },
+    params: { memberId: (await getUserByEmail(stack, REASSIGNED_MEMBER.email)).id },
     body: {
-      agentId: (await getUser(stack, SECOND_AGENT.email)).id,
-      previousAgentId: (await getUser(stack, FIRST_AGENT.email)).id,
+      agentId: (await getUserByEmail(stack, SECOND_AGENT.email)).id,
+      previousAgentId: (await getUserByEmail(stack, FIRST_AGENT.email)).id,
     },
   });
   await recordPayment(stack, REASSIGNED_MEMBER.email, '3000');
@@ -84,7 +74,7 @@ export const sample: Sample = {
     MEMBERS.forEach(({ email }, index) => addPaymentSteps(context, email, index));
     addStep(2, () => recordAfterReassignment(stack));
     addStep(0, async () => {
-      const callApi = await createClientFor(stack, FIRST_AGENT.email);
+      const callApi = await createClientByEmail(stack, FIRST_AGENT.email);
       await enrolSampleMember(callApi, { ...ENROLLED_MEMBER, pfaId });
       await recordPayment(stack, ENROLLED_MEMBER.email, '1000');
     });

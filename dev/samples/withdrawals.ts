@@ -3,7 +3,7 @@ import { withdrawalsApi } from '@rumbu/contract/api/withdrawals';
 import type { ApiClient } from '@rumbu/contract/client';
 import { staffTransfersApi } from '@rumbu/contract/staff/transfers';
 import { staffWithdrawalsApi } from '@rumbu/contract/staff/withdrawals';
-import { createClient } from '../factories/clients';
+import { createClientByEmail } from '../factories/clients';
 import { postContribution } from '../factories/contributions';
 import { createMember, type MemberOptions, type SampleMember } from '../factories/users';
 import { approveAndIssue, submitWithdrawal } from '../factories/withdrawals';
@@ -22,15 +22,6 @@ const RETIRING = {
 const ELIGIBLE = { email: 'withdraw@example.com', fullName: 'Tunde Bakare' };
 const INELIGIBLE = { email: 'ineligible@example.com', fullName: 'Blessing Udo' };
 const TRANSFERRING = { email: 'transfer@example.com', fullName: 'Halima Lawal' };
-
-async function createClientByEmail({ stack }: SeedContext, email: string): Promise<ApiClient> {
-  const user = await stack.dependencies.db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirstOrThrow();
-  return createClient(stack, user);
-}
 
 /** Adds a member who contributes `amount` on each of `contributionDaysAgo`. */
 function addContributor(
@@ -55,7 +46,7 @@ function addUserStep(
   email: string,
   step: (callApi: ApiClient) => Promise<unknown>,
 ): void {
-  context.addStep(daysAgo, async () => step(await createClientByEmail(context, email)));
+  context.addStep(daysAgo, async () => step(await createClientByEmail(context.stack, email)));
 }
 
 function addPaidWithdrawal(context: SeedContext, daysAgo: number, amount: string): void {
