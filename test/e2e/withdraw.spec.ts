@@ -162,5 +162,5 @@ test('a member who declares retirement can withdraw past the contributor limit',
   await confirmWithdrawal(page);
   await pressButton(page, 'Done');
   await expect(page.getByRole('group', { name: 'You can withdraw: ₦10,000.00' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^₦40,000.00.*Submitted$/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^₦40,000.00 Submitted / })).toBeVisible();
 });
