@@ -42,15 +42,15 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     logger: createWorkerLogger(dependencies.logger),
     taskList: createTaskList(dependencies),
     noHandleSignals: true,
+    // Without batching, nothing awaits the write of a job's result: the runner can stop before it,
+    // and its failure is an unhandled rejection, which ends the process and its API.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   };
 }
 
 function startRunner(dependencies: Dependencies): Promise<Runner> {
   return run({
     ...createRunnerOptions(dependencies),
-    // Without batching, a failure to store a job's result is an unhandled rejection, which ends the
-    // process and its API. With batching, it only stops the runner.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: dependencies.settings.WORKER_CONCURRENCY,
     crontab: listSweeps()
       .map(({ name }) => `* * * * * ${name} ?max=1&jobKey=${name}`)
