@@ -3,14 +3,19 @@ import { expect, type Page } from '@playwright/test';
 import { SCREENS } from './catalogue';
 import { test } from './fixtures';
 import { listOverflowFaults, listUnreachableControls, scaleText } from './layout-faults';
-import { groupByVisitor, openScreen, signInVisitor, waitForRender } from './navigation';
-import type { Screen } from './screen';
+import { groupByVisitor, openScreen, openStep, signInVisitor, waitForRender } from './navigation';
+import type { View } from './screen';
 
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 /** The same phone, less its status bar and a keyboard of 253 points. */
 const KEYBOARD_VIEWPORT = { width: 320, height: 295 };
 
-async function expectNoAxeFaults(page: Page, { name }: Screen) {
+/** The open dialog, which covers everything else, or the whole page. */
+function locateTopLayer(page: Page) {
+  return page.locator('body').or(page.getByRole('dialog')).last();
+}
+
+async function expectNoAxeFaults(page: Page, { name }: View) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await waitForRender(page);
@@ -26,13 +31,13 @@ async function expectNoAxeFaults(page: Page, { name }: Screen) {
 async function expectNoLayoutFaults(page: Page, message: string) {
   await waitForRender(page);
   const faults = [
-    ...(await page.evaluate(listOverflowFaults)),
-    ...(await page.evaluate(listUnreachableControls)),
+    ...(await locateTopLayer(page).evaluate(listOverflowFaults)),
+    ...(await locateTopLayer(page).evaluate(listUnreachableControls)),
   ];
   expect.soft(faults, message).toEqual([]);
 }
 
-async function expectUsableOnSmallPhone(page: Page, { name }: Screen) {
+async function expectUsableOnSmallPhone(page: Page, { name }: View) {
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await expectNoLayoutFaults(page, `${name}: 320 wide`);
   const restoreText = await page.evaluateHandle(scaleText, 2);
@@ -40,8 +45,9 @@ async function expectUsableOnSmallPhone(page: Page, { name }: Screen) {
   await restoreText.evaluate((restore) => restore());
 }
 
-async function expectUsableAboveKeyboard(page: Page, { name }: Screen) {
-  if ((await page.getByRole('textbox').or(page.getByRole('searchbox')).count()) === 0) return;
+async function expectUsableAboveKeyboard(page: Page, { name }: View) {
+  const layer = locateTopLayer(page);
+  if ((await layer.getByRole('textbox').or(layer.getByRole('searchbox')).count()) === 0) return;
   // The keyboard covers the tab bar, so the bar takes none of the remaining height.
   const [tabBarHeight = 0] = await page
     .getByRole('tablist')
@@ -54,12 +60,20 @@ async function expectUsableAboveKeyboard(page: Page, { name }: Screen) {
 }
 
 /** Submits the untouched form from its last field. */
-async function expectFirstErrorInView(page: Page, { name, submitLabel }: Screen) {
+async function expectFirstErrorInView(page: Page, { name, submitLabel }: View) {
   if (!submitLabel) return;
   await page.setViewportSize(KEYBOARD_VIEWPORT);
-  await page.getByRole('textbox').last().focus();
-  await page.getByRole('button', { name: submitLabel, exact: true }).click();
-  await expect.soft(page.getByRole('alert').first(), `${name}: first error`).toBeInViewport();
+  const layer = locateTopLayer(page);
+  await layer.getByRole('textbox').last().focus();
+  await layer.getByRole('button', { name: submitLabel, exact: true }).click();
+  await expect.soft(layer.getByRole('alert').first(), `${name}: first error`).toBeInViewport();
+}
+
+async function expectAccessible(page: Page, view: View) {
+  await expectNoAxeFaults(page, view);
+  await expectUsableOnSmallPhone(page, view);
+  await expectUsableAboveKeyboard(page, view);
+  await expectFirstErrorInView(page, view);
 }
 
 for (const { label, screens } of groupByVisitor(SCREENS)) {
@@ -68,11 +82,14 @@ for (const { label, screens } of groupByVisitor(SCREENS)) {
     for (const screen of screens) {
       await test.step(screen.name, async () => {
         await openScreen(page, stack, screen);
-        await expectNoAxeFaults(page, screen);
-        await expectUsableOnSmallPhone(page, screen);
-        await expectUsableAboveKeyboard(page, screen);
-        await expectFirstErrorInView(page, screen);
+        await expectAccessible(page, screen);
       });
+      for (const step of screen.steps) {
+        await test.step(step.name, async () => {
+          await openStep(page, stack, screen, step);
+          await expectAccessible(page, step);
+        });
+      }
     }
   });
 }

@@ -23,8 +23,8 @@ export function scaleText(scale: number) {
   return () => elements.forEach(({ element, original }) => Object.assign(element.style, original));
 }
 
-/** Describes each text that is cut off at the side, unless the user can scroll sideways to it. */
-export function listOverflowFaults() {
+/** Describes each text in `root` that is cut off at the side, unless it scrolls sideways. */
+export function listOverflowFaults(root: Element) {
   function isClipped(element: Element, { left, right }: DOMRect) {
     for (let ancestor: Element | null = element; ancestor; ancestor = ancestor.parentElement) {
       const { overflowX, clipPath } = getComputedStyle(ancestor);
@@ -37,7 +37,7 @@ export function listOverflowFaults() {
   }
 
   const faults = document.documentElement.scrollWidth > innerWidth ? ['page scrolls sideways'] : [];
-  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
   const range = document.createRange();
   while (walker.nextNode()) {
     const { parentElement, textContent } = walker.currentNode;
@@ -53,8 +53,8 @@ export function listOverflowFaults() {
   return faults;
 }
 
-/** Scrolls to each enabled control, and describes those that a tap would then miss. */
-export function listUnreachableControls() {
+/** Scrolls to each enabled control in `root`, and describes those that a tap would then miss. */
+export function listUnreachableControls(root: Element) {
   const MINIMUM_VISIBLE_HEIGHT = 40;
   const selector =
     'a[href], button, input, select, textarea, [role="tab"], [role="radio"], [role="checkbox"], [role="switch"]';
@@ -68,7 +68,7 @@ export function listUnreachableControls() {
     );
   }
 
-  return [...document.querySelectorAll(selector)]
+  return [...root.querySelectorAll(selector)]
     .filter((control) => control.checkVisibility({ opacityProperty: true }))
     .filter(
       (control) =>

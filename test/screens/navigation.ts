@@ -3,7 +3,7 @@ import { signIn } from '../e2e/support/auth';
 import { signInToOffice } from '../e2e/support/office';
 import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from '../support/chromium';
 import type { TestStack } from '../support/stack';
-import type { Screen } from './screen';
+import type { Screen, View } from './screen';
 
 export type Visitor = Pick<Screen, 'client' | 'email'>;
 
@@ -24,14 +24,16 @@ export async function signInVisitor(page: Page, stack: TestStack, { client, emai
   if (email) await (client === 'app' ? signIn : signInToOffice)(page, stack, { email });
 }
 
-/** Uses only Back, Close and the first tab, so it fails on a screen that has no way out. */
+/** Cancels an open dialog, then uses only Back, Close and Discard, so a dead end fails. */
 async function returnToFirstTab(page: Page) {
   const firstTab = page.getByRole('tab', { name: /^(Home|Dashboard)/ });
-  const backButton = page.getByRole('button', { name: /^(Back|Close)$/ });
-  await firstTab.or(backButton).waitFor();
-  while (await backButton.isVisible()) {
-    await backButton.click();
-    await firstTab.or(backButton).waitFor();
+  const cancelButton = page.getByRole('dialog').getByRole('button').last();
+  const exitButton = page.getByRole('button', { name: /^(Back|Close|Discard)$/ }).last();
+  if (await cancelButton.isVisible()) await cancelButton.click();
+  await firstTab.or(exitButton).waitFor();
+  while (await exitButton.isVisible()) {
+    await exitButton.click();
+    await firstTab.or(exitButton).waitFor();
   }
   await firstTab.click();
 }
@@ -45,20 +47,32 @@ export async function returnToStart(page: Page, stack: TestStack, { client, emai
   } else if (client === 'app') {
     await returnToFirstTab(page);
   } else {
+    if (await page.getByRole('dialog').isVisible()) await page.keyboard.press('Escape');
     await page.getByRole('link', { name: 'Overview', exact: true }).click();
   }
 }
 
-export async function waitUntilLoaded(page: Page, screen: Screen) {
-  await screen.marker(page).waitFor();
+export async function waitUntilLoaded(page: Page, view: View) {
+  await view.marker(page).waitFor();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+}
+
+async function openView(page: Page, stack: TestStack, view: View) {
+  await view.prepare?.(page, stack);
+  for (const locate of view.taps) await locate(page).click();
+  await waitUntilLoaded(page, view);
 }
 
 export async function openScreen(page: Page, stack: TestStack, screen: Screen) {
   await returnToStart(page, stack, screen);
-  await screen.prepare?.(page, stack);
-  for (const locate of screen.taps) await locate(page).click();
-  await waitUntilLoaded(page, screen);
+  await openView(page, stack, screen);
+}
+
+/** Opens `step` while `page` shows the view before it in `screen.steps`, or `screen` itself. */
+export async function openStep(page: Page, stack: TestStack, screen: Screen, step: View) {
+  await page.setViewportSize(DEFAULT_VIEWPORTS[screen.client]);
+  await waitForRender(page);
+  await openView(page, stack, step);
 }
 
 /** Waits for the renders that follow a change of viewport or colour scheme. */

@@ -3,29 +3,42 @@ import type { TestStack } from '../support/stack';
 
 export type Locate = (page: Page) => Locator;
 
-export interface Screen {
-  /** Unique. It also names the screen's screenshots. */
+/** What the checks and the screenshots look at: a screen, a dialog or a later step of a flow. */
+export interface View {
+  /** Unique. It also names the view's screenshots. */
   name: string;
+  /** Runs before `taps`, for a view that taps alone cannot reach. */
+  prepare?: (page: Page, stack: TestStack) => Promise<unknown>;
+  /** The controls to press. A screen's taps start from Home, Dashboard, Overview or Sign in. */
+  taps: Locate[];
+  /** The view has loaded when this is visible and no spinner is. */
+  marker: Locate;
+  /** The button that submits the view's form. The untouched form is invalid. */
+  submitLabel?: string;
+}
+
+export interface Screen extends View {
   client: 'app' | 'office';
   /** A file name in app/ without its extension, or a path of the office's router. */
   route: string;
   /** The sample user who opens the screen, or null for a signed-out visitor. */
   email: string | null;
-  /** Runs before `taps`, for a screen that taps alone cannot reach. */
-  prepare?: (page: Page, stack: TestStack) => Promise<unknown>;
-  /** The controls to press, starting from Home, Dashboard, Overview or Sign in. */
-  taps: Locate[];
-  /** The screen has loaded when this is visible and no spinner is. */
-  marker: Locate;
   /** A sample user for whom the same taps show the empty state. */
   emptyEmail?: string;
   /** Set when the last tap sends a request whose failure the screen shows with Retry. */
   hasErrorState?: boolean;
-  /** The button that submits the screen's form. The untouched form is invalid. */
-  submitLabel?: string;
+  /**
+   * Dialogs and later steps, in order. Each starts from the view before it, whose dialog is still
+   * open. They may change data, so the benchmark does not open them.
+   */
+  steps: View[];
 }
 
-export type ScreenDetails = Pick<Screen, 'route' | 'taps' | 'marker'> & Partial<Screen>;
+/** Keyed by the suffix of each step's name. */
+export type StepDetails = Record<string, Pick<View, 'marker'> & Partial<Omit<View, 'name'>>>;
+
+export type ScreenDetails = Pick<Screen, 'route' | 'taps' | 'marker'> &
+  Partial<Omit<Screen, 'steps'>> & { steps?: StepDetails };
 
 /** A string matches the start of the accessible name, which also holds a row's subtitle. */
 function createLocatorFactory(role: Parameters<Page['getByRole']>[0]) {
@@ -36,11 +49,17 @@ function createLocatorFactory(role: Parameters<Page['getByRole']>[0]) {
 }
 
 export const byButton = createLocatorFactory('button');
+export const byDialog = createLocatorFactory('dialog');
 export const byHeading = createLocatorFactory('heading');
 export const byLink = createLocatorFactory('link');
 export const byRadio = createLocatorFactory('radio');
 export const byTab = createLocatorFactory('tab');
 export const byTextbox = createLocatorFactory('textbox');
+
+/** A button of the open dialog, whose name the covered screen may also use. */
+export function byDialogButton(name: string): Locate {
+  return (page) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
 
 /** Names each entry of `screens` as `<prefix>-<key>` and applies `defaults` to it. */
 export function defineScreens(
@@ -48,9 +67,14 @@ export function defineScreens(
   defaults: Pick<Screen, 'client' | 'email'> & Partial<Screen>,
   screens: Record<string, ScreenDetails>,
 ): Screen[] {
-  return Object.entries(screens).map(([key, details]) => ({
+  return Object.entries(screens).map(([key, { steps = {}, ...details }]) => ({
     name: `${prefix}-${key}`,
     ...defaults,
     ...details,
+    steps: Object.entries(steps).map(([stepKey, step]) => ({
+      name: `${prefix}-${key}-${stepKey}`,
+      taps: [],
+      ...step,
+    })),
   }));
 }

@@ -9,11 +9,12 @@ import { test } from './fixtures';
 import {
   groupByVisitor,
   openScreen,
+  openStep,
   returnToStart,
   signInVisitor,
   waitForRender,
 } from './navigation';
-import { byButton, type Screen } from './screen';
+import { byButton, type Screen, type View } from './screen';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const SCREEN_PATTERN = new RegExp(process.env.SCREEN_PATTERN ?? '');
@@ -27,13 +28,13 @@ const VIEWPORTS = {
   },
 };
 
-async function captureVariants(page: Page, { client, name }: Screen, state: string) {
+async function captureVariants(page: Page, client: Screen['client'], fileName: string) {
   for (const [device, viewport] of Object.entries(VIEWPORTS[client])) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await waitForRender(page);
-      const path = `${OUTPUT_DIRECTORY}/${device}-${colorScheme}/${name}.${state}.png`;
+      const path = `${OUTPUT_DIRECTORY}/${device}-${colorScheme}/${fileName}.png`;
       await page.screenshot({ path, animations: 'disabled', fullPage: client === 'office' });
     }
   }
@@ -61,15 +62,22 @@ async function openFailingScreen(page: Page, stack: TestStack, screen: Screen) {
 }
 
 function defineCaptures(state: string, screens: Screen[], open = openScreen) {
-  const selectedScreens = screens.filter(({ name }) => SCREEN_PATTERN.test(`${name}.${state}`));
+  const isSelected = ({ name }: View) => SCREEN_PATTERN.test(`${name}.${state}`);
+  const selectedScreens = screens
+    .map((screen) => (state === 'loaded' ? screen : { ...screen, steps: [] }))
+    .filter((screen) => [screen, ...screen.steps].some(isSelected));
   for (const group of groupByVisitor(selectedScreens)) {
     test(`${state}: ${group.label}`, async ({ page, stack }) => {
       await signInVisitor(page, stack, group.screens[0]);
       for (const screen of group.screens) {
-        await test.step(screen.name, async () => {
-          await open(page, stack, screen);
-          await captureVariants(page, screen, state);
-        });
+        for (const view of [screen, ...screen.steps]) {
+          await test.step(view.name, async () => {
+            if (view === screen) await open(page, stack, screen);
+            else await openStep(page, stack, screen, view);
+            if (isSelected(view))
+              await captureVariants(page, screen.client, `${view.name}.${state}`);
+          });
+        }
       }
     });
   }

@@ -31,6 +31,8 @@ test('the catalogue lists exactly the routes of the office', () => {
   expect(collectRoutes('office')).toEqual(new Set(['/', ...routerPaths, ...sectionPaths]));
 });
 
-test('screen names are unique', () => {
-  expect(new Set(SCREENS.map(({ name }) => name)).size).toBe(SCREENS.length);
+test('the names of screens and steps are unique', () => {
+  const names = SCREENS.flatMap((screen) => [screen, ...screen.steps]).map(({ name }) => name);
+
+  expect(new Set(names).size).toBe(names.length);
 });

@@ -1,5 +1,7 @@
 import {
   byButton,
+  byDialog,
+  byDialogButton,
   byHeading,
   byRadio,
   byTab,
@@ -257,6 +259,13 @@ export const MEMBER_SCREENS = [
       marker: byHeading('Employers'),
       emptyEmail: UNFUNDED_EMAIL,
       hasErrorState: true,
+      steps: {
+        accept: { taps: [byButton('Accept')], marker: byDialog('Link to') },
+        decline: {
+          taps: [byDialogButton('Cancel'), byButton('Decline')],
+          marker: byDialog('Decline'),
+        },
+      },
     },
   }),
 ];
