@@ -10,6 +10,7 @@ import type { Database } from '../database/connection';
 import { toPage } from '../database/pagination';
 import { toContainsPattern } from '../database/search';
 import { NotFoundError } from '../errors';
+import { FUNDING_REFUSAL_SQL } from '../ledger/accounts';
 import { buildRecentTransactionsSql } from '../transactions/list';
 
 /** A condition that `columns`, joined, contain every term of `search`. */
@@ -50,7 +51,7 @@ export async function listMemberDetails(
     select
       users.id, full_name, phone, member_number, kyc_status, kyc_reject_reason,
       case when password_hash is null then email end as activation_email,
-      status = 'active' and account.id is not null and account.closed_at is null as can_contribute,
+      ${sql.raw(FUNDING_REFUSAL_SQL)} is null as can_contribute,
       account.pfa_name,
       account.total_value,
       ${sql.raw(buildRecentTransactionsSql('account.id'))} as recent_transactions

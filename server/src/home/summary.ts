@@ -3,6 +3,7 @@ import { getToday } from '../clock';
 import { definePreparedStatement } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
+import { IS_PAYMENT_PENDING_SQL } from '../payments/pending';
 import { buildContributionTotalsSql } from '../reports/contribution-totals';
 import { buildRecentTransactionsSql } from '../transactions/list';
 import { getPensionerSummary } from '../withdrawals/pensioner-summary';
@@ -24,7 +25,7 @@ const selectHome = definePreparedStatement<
      ) as bank_account_status,
      (select count(*) from notifications where user_id = users.id and not is_read) as unread_count,
      (
-       select count(*) from payments where user_id = users.id and status in ('awaitingCard', 'processing')
+       select count(*) from payments where user_id = users.id and ${IS_PAYMENT_PENDING_SQL}
      ) as pending_payment_count,
      exists (
        select from employees where email = users.email and link_id is null and not is_declined

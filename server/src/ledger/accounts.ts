@@ -5,6 +5,15 @@ import { NotFoundError, RefusalError } from '../errors';
 import { createId } from '../ids';
 import type { AccountValue } from './tables';
 
+export type FundingRefusal = 'account_closed' | 'member_suspended' | 'kyc_required';
+
+/** The `FundingRefusal` of the row `account`, whose owner is the row `users`, or null if it can be funded. */
+export const FUNDING_REFUSAL_SQL = `case
+  when account.closed_at is not null or users.status = 'closed' then 'account_closed'
+  when users.status = 'suspended' then 'member_suspended'
+  when account.id is null or users.kyc_status = 'none' then 'kyc_required'
+end`;
+
 /** Refuses a PFA that is inactive or has no opening price. `field` names the form field. */
 export async function assertPfaSelectable(
   db: Database,

@@ -1,5 +1,6 @@
 import type { AgentContributionRequest } from '@rumbu/contract/api/agent-contributions';
 import { definePreparedStatement } from '../database/prepared';
+import { FUNDING_REFUSAL_SQL } from './accounts';
 import { POST_CREDIT_CTES } from './credits';
 
 interface AgentCredit extends Omit<AgentContributionRequest, 'recordedAt'> {
@@ -29,11 +30,10 @@ export const insertAgentCredit = definePreparedStatement<
 >(
   'insert_agent_credit',
   `with fundable_account as materialized (
-     select accounts.id
-     from users join accounts on accounts.owner_user_id = users.id and accounts.child_id is null
-     where users.id = $memberId and users.agent_id = $agentId
-       and users.status = 'active' and users.kyc_status <> 'none' and accounts.closed_at is null
-     for no key update of accounts
+     select account.id
+     from users join accounts as account on account.owner_user_id = users.id and account.child_id is null
+     where users.id = $memberId and users.agent_id = $agentId and ${FUNDING_REFUSAL_SQL} is null
+     for no key update of account
    ),
    claimed_key as (
      insert into idempotency_keys (user_id, key, operation, request_hash, record_id, created_at)

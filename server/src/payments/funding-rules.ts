@@ -1,18 +1,24 @@
-import type { KycStatus } from '@rumbu/contract';
 import { assertChildFundable } from '../children/funding';
 import { definePreparedStatement } from '../database/prepared';
 import type { TransactionScope } from '../dependencies';
 import { NotFoundError, RefusalError } from '../errors';
+import { FUNDING_REFUSAL_SQL, type FundingRefusal } from '../ledger/accounts';
+
+const REFUSAL_MESSAGES: Record<FundingRefusal, string> = {
+  account_closed: 'This pension account is closed.',
+  member_suspended: 'This membership is suspended.',
+  kyc_required: 'Identity details must be submitted before paying in.',
+};
 
 const lockOwnedAccount = definePreparedStatement<
   { memberId: string; accountId: string },
-  { childId: string | null; closedAt: Date | null; status: string; kycStatus: KycStatus }
+  { childId: string | null; refusal: FundingRefusal | null }
 >(
   'lock_owned_account',
-  `select accounts.child_id, accounts.closed_at, users.status, users.kyc_status
-   from users join accounts on accounts.owner_user_id = users.id
-   where users.id = $memberId and accounts.id = $accountId
-   for key share of users for no key update of accounts`,
+  `select account.child_id, ${FUNDING_REFUSAL_SQL} as refusal
+   from users join accounts as account on account.owner_user_id = users.id
+   where users.id = $memberId and account.id = $accountId
+   for key share of users for no key update of account`,
 );
 
 /**
@@ -26,14 +32,6 @@ export async function assertAccountFundable(
 ): Promise<void> {
   const [account] = await lockOwnedAccount(scope.db, { memberId, accountId });
   if (!account) throw new NotFoundError('account');
-  if (account.closedAt || account.status === 'closed') {
-    throw new RefusalError('account_closed', 'This pension account is closed.');
-  }
-  if (account.status === 'suspended') {
-    throw new RefusalError('member_suspended', 'This membership is suspended.');
-  }
-  if (account.kycStatus === 'none') {
-    throw new RefusalError('kyc_required', 'Identity details must be submitted before paying in.');
-  }
+  if (account.refusal) throw new RefusalError(account.refusal, REFUSAL_MESSAGES[account.refusal]);
   if (account.childId) await assertChildFundable(scope, account.childId);
 }

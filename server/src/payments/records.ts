@@ -5,9 +5,9 @@ import type { Database } from '../database/connection';
 import { definePreparedStatement } from '../database/prepared';
 import type { TransactionScope } from '../dependencies';
 import { NotFoundError } from '../errors';
+import { IS_PAYMENT_PENDING } from './pending';
 import type { CardTable, PaymentRecord } from './tables';
 
-const PENDING_STATUSES = ['awaitingCard', 'processing'] as const;
 const MAX_LISTED_PAYMENTS = 10;
 
 /** Prepared statements name their columns: with `*`, a migration that adds one would break them. */
@@ -86,7 +86,7 @@ export function listPendingPayments(db: Database, memberId: string): Promise<Pay
     .selectFrom('payments')
     .selectAll()
     .where('userId', '=', memberId)
-    .where('status', 'in', PENDING_STATUSES)
+    .where(IS_PAYMENT_PENDING)
     .orderBy('createdAt', 'desc')
     .limit(MAX_LISTED_PAYMENTS)
     .execute();
@@ -98,7 +98,7 @@ export async function hasPendingPayment(db: Database, accountId: string): Promis
     .selectFrom('payments')
     .select('id')
     .where('accountId', '=', accountId)
-    .where('status', 'in', PENDING_STATUSES)
+    .where(IS_PAYMENT_PENDING)
     .limit(1)
     .executeTakeFirst();
   return payment !== undefined;

@@ -6,12 +6,13 @@ import { recordAuditEvent } from '../audit/record';
 import { fetchPage, mapPage } from '../database/pagination';
 import { runInTransaction, type Dependencies } from '../dependencies';
 import { ConflictError, RefusalError } from '../errors';
+import { IS_PAYMENT_PENDING, PENDING_STATUSES } from './pending';
 import { getPayment } from './records';
 import { syncPayment } from './settlement';
 import { recordFailure } from './transitions';
 
 function isStuckAt(now: Date): RawBuilder<boolean> {
-  return sql`payments.status in ('awaitingCard', 'processing') and (
+  return sql`${IS_PAYMENT_PENDING} and (
     payments.hold_reason is not null or payments.created_at <= ${subMinutes(now, STUCK_AFTER_MINUTES)}
   )`;
 }
@@ -46,7 +47,7 @@ export async function closeStuckPayment(
   reason: string,
 ): Promise<void> {
   const payment = await syncPayment(dependencies, await getPayment(dependencies.db, paymentId));
-  const isUndecided = payment.status === 'awaitingCard' || payment.status === 'processing';
+  const isUndecided = PENDING_STATUSES.includes(payment.status);
   if (isUndecided && payment.holdReason) {
     const message = 'The card was charged. Refund it at the gateway, which closes this payment.';
     throw new RefusalError('refund_required', message);

@@ -2,6 +2,7 @@ import type { ClosureBlocker } from '@rumbu/contract/api/closure';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 import { selectOpenShortfalls } from '../ledger/shortfalls';
+import { IS_PAYMENT_PENDING } from '../payments/pending';
 import { selectOpenTransfers } from '../transfers/queries';
 import { selectOpenWithdrawals } from '../withdrawals/queries';
 
@@ -13,8 +14,7 @@ const BLOCKER_SUBQUERIES: Record<ClosureBlocker, RawBuilder<unknown>> = {
   childFunds: sql`
     select from account_values
     where owner_user_id = users.id and child_id is not null and total_value > 0`,
-  payment: sql`
-    select from payments where user_id = users.id and status in ('awaitingCard', 'processing')`,
+  payment: sql`select from payments where user_id = users.id and ${IS_PAYMENT_PENDING}`,
   agentPayment: sql`select from agent_contributions where member_id = users.id and state = 'held'`,
   employerPayment: sql`
     select from accounts
