@@ -1,7 +1,6 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import fastifyCors from '@fastify/cors';
-import fastifyHelmet from '@fastify/helmet';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Dependencies } from './dependencies';
 import { NotFoundError } from './errors';
@@ -10,7 +9,11 @@ import { registerAccessControl } from './http/access';
 import { handleError } from './http/error-handler';
 import { registerOfficeFiles } from './http/office-files';
 import { MAX_BODY_BYTES, registerRequestLimits, REQUEST_TIMEOUT_MS } from './http/request-limits';
+import { registerSecurityHeaders } from './http/security-headers';
 import { compileValidator } from './http/validation';
+
+/** Covers a page of any list. Up to this size, a gzip stream costs more than the compression. */
+const MAX_SYNC_GZIP_BYTES = 32 * 1024;
 
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
   const { settings } = dependencies;
@@ -36,15 +39,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
     (_request, body, done) => done(null, body),
   );
 
-  await app.register(fastifyHelmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        frameSrc: ['blob:'],
-        upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null,
-      },
-    },
-  });
+  await registerSecurityHeaders(app, settings);
   if (settings.CORS_ORIGINS.length > 0) {
     await app.register(fastifyCors, {
       origin: settings.CORS_ORIGINS,
@@ -52,12 +47,12 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
       maxAge: 7200,
     });
   }
-  await app.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
-  await app.register(fastifyCookie);
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_GZIP_BYTES,
   });
+  await app.register(fastifyCookie);
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
     const durationMs = Math.round(reply.elapsedTime);

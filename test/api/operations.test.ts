@@ -3,6 +3,7 @@ import { jobsApi } from '@rumbu/contract/staff/jobs';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
 import { createSampleUser } from '../../dev/factories/users';
+import { createSession } from '../../server/src/auth/sessions';
 import { createPool } from '../../server/src/database/connection';
 import { migrateDatabase } from '../../server/src/database/migrate';
 import { queueMail } from '../../server/src/mail/queue';
@@ -85,14 +86,39 @@ describe('the request rate limit', () => {
   });
 });
 
-test('replies carry security headers and are not cached', async ({ stack }) => {
-  const { headers } = await stack.app.inject({ url: '/app/policy' });
-  expect(headers).toMatchObject({
+describe('security headers', () => {
+  const COMMON_HEADERS = {
     'cache-control': 'no-store',
-    'x-content-type-options': 'nosniff',
-    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'cross-origin-resource-policy': 'same-origin',
     'strict-transport-security': expect.stringContaining('max-age='),
-  });
+    'x-content-type-options': 'nosniff',
+  };
+
+  test.for(['/app/policy', '/home', '/unknown'])(
+    'the JSON reply to %s cannot load or be framed by anything',
+    async (url, { stack }) => {
+      expect((await stack.app.inject({ url })).headers).toMatchObject({
+        ...COMMON_HEADERS,
+        'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+      });
+    },
+  );
+
+  test.for(['/payment-return', '/staff/commissions/2026-01/export'])(
+    'the document at %s has the full set',
+    async (url, { stack }) => {
+      const administrator = await createSampleUser(stack.dependencies, 'administrator');
+      const { accessToken } = await createSession(stack.dependencies, administrator.id, 'Browser');
+      const headers = { authorization: `Bearer ${accessToken}` };
+      expect((await stack.app.inject({ url, headers })).headers).toMatchObject({
+        ...COMMON_HEADERS,
+        'content-security-policy': expect.stringContaining("script-src 'self'"),
+        'cross-origin-opener-policy': 'same-origin',
+        'referrer-policy': 'no-referrer',
+        'x-frame-options': 'SAMEORIGIN',
+      });
+    },
+  );
 });
 
 test('readiness passes while the database answers', async ({ stack }) => {
