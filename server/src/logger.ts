@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 export interface LoggedError {
   type: string;
@@ -27,6 +27,11 @@ export function toLoggedError(error: unknown): LoggedError {
     constraint: 'constraint' in error ? error.constraint : undefined,
     stack: stackLines.filter((line) => line.startsWith('    at ')).join('\n'),
   };
+}
+
+/** Standard output, written in batches. pino flushes the last batch when the process exits. */
+export function createBufferedDestination(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
 }
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {

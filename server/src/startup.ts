@@ -1,7 +1,7 @@
 import { systemClock } from './clock';
 import { migrateDatabase } from './database/migrate';
 import { createDependencies, type Dependencies } from './dependencies';
-import { createLogger } from './logger';
+import { createBufferedDestination, createLogger } from './logger';
 import { readSettings, SettingsError, type Settings } from './settings';
 
 function readSettingsOrExit(): Settings {
@@ -17,7 +17,8 @@ function readSettingsOrExit(): Settings {
 /** Reads the settings, connects and migrates. Shared by the server and its commands. */
 export async function initializeProcess(): Promise<Dependencies> {
   const settings = readSettingsOrExit();
-  const dependencies = createDependencies(settings, systemClock, createLogger(settings.LOG_LEVEL));
+  const logger = createLogger(settings.LOG_LEVEL, createBufferedDestination());
+  const dependencies = createDependencies(settings, systemClock, logger);
   await migrateDatabase(dependencies.pool, dependencies.logger);
   return dependencies;
 }
