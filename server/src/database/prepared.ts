@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, type Compilable } from 'kysely';
 import type { Database } from './connection';
 
 const statementNames = new Map<string, string>();
@@ -30,4 +30,15 @@ export function definePreparedStatement<Parameters extends object, Row>(
     const { rows } = await db.executeQuery<Row>(CompiledQuery.raw(positionalText, values));
     return rows;
   };
+}
+
+/** Runs a built `query` as a prepared statement. Its SQL must be the same on every call and hold no `*`. */
+export async function executePrepared<Row>(
+  db: Database,
+  name: string,
+  query: Compilable<Row>,
+): Promise<Row[]> {
+  const compiledQuery = query.compile();
+  statementNames.set(compiledQuery.sql, name);
+  return (await db.executeQuery(compiledQuery)).rows;
 }

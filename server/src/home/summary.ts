@@ -10,56 +10,55 @@ import { getPensionerSummary } from '../withdrawals/pensioner-summary';
 
 const CHART_MONTH_COUNT = 6;
 
-type HomeRow = Omit<Home, 'pensionerSummary'> & { isRetired: boolean };
+type HomeRow = { home: Home; isRetired: boolean };
 
-// Amounts are cast to text, because a JSON number would be parsed as a float.
+// One JSON column is cheaper to read than ten. Amounts are text, because a JSON number is a float.
 const selectHome = definePreparedStatement<
   { memberId: string; today: string; timeZone: string },
   HomeRow
 >(
   'select_home',
-  `select
-     users.kyc_status,
-     coalesce(
+  `select users.retired_at is not null as is_retired, json_build_object(
+     'kycStatus', users.kyc_status,
+     'bankAccountStatus', coalesce(
        (select status from bank_accounts where user_id = users.id and replaced_at is null), 'none'
-     ) as bank_account_status,
-     (select count(*) from notifications where user_id = users.id and not is_read) as unread_count,
-     (
+     ),
+     'unreadCount', (select count(*) from notifications where user_id = users.id and not is_read),
+     'pendingPaymentCount', (
        select count(*) from payments where user_id = users.id and ${IS_PAYMENT_PENDING_SQL}
-     ) as pending_payment_count,
-     exists (
+     ),
+     'hasEmployerInvitation', exists (
        select from employees where email = users.email and link_id is null and not is_declined
-     ) as has_employer_invitation,
-     users.retired_at is not null as is_retired,
-     case when account.id is not null then json_build_object(
+     ),
+     'account', case when account.id is not null then json_build_object(
        'id', account.id,
        'pfaName', account.pfa_name,
        'totalValue', account.total_value::text,
        'balance', account.balance::text,
        'growth', account.growth::text,
        'priceDate', account.price_date
-     ) end as account,
-     (
+     ) end,
+     'children', (
        select json_build_object('count', count(*), 'totalValue', coalesce(sum(total_value), 0.00)::text)
        from account_values
        where owner_user_id = users.id and child_id is not null and closed_at is null
-     ) as children,
-     ${buildContributionTotalsSql('account.id', 'month', CHART_MONTH_COUNT)} as monthly_totals,
-     ${buildRecentTransactionsSql('account.id')} as recent_transactions
+     ),
+     'monthlyTotals', ${buildContributionTotalsSql('account.id', 'month', CHART_MONTH_COUNT)},
+     'recentTransactions', ${buildRecentTransactionsSql('account.id')},
+     'pensionerSummary', null
+   ) as home
    from users
    left join account_values as account on account.owner_user_id = users.id and account.child_id is null
    where users.id = $memberId`,
 );
 
 export async function getHome(dependencies: Dependencies, memberId: string): Promise<Home> {
-  const [home] = await selectHome(dependencies.db, {
+  const [row] = await selectHome(dependencies.db, {
     memberId,
     today: getToday(dependencies),
     timeZone: dependencies.settings.policy.timeZone,
   });
-  if (!home) throw new NotFoundError('member');
-  const pensionerSummary = home.isRetired
-    ? await getPensionerSummary(dependencies, memberId)
-    : null;
-  return { ...home, pensionerSummary };
+  if (!row) throw new NotFoundError('member');
+  if (!row.isRetired) return row.home;
+  return { ...row.home, pensionerSummary: await getPensionerSummary(dependencies, memberId) };
 }

@@ -1,6 +1,8 @@
 import type { KycStatus } from '@rumbu/contract';
 import type { Restriction } from '@rumbu/contract/api/requests';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/connection';
+import type { Tables } from '../database/tables';
 import type { TransactionScope } from '../dependencies';
 import { findOwnAccount, lockAccount } from '../ledger/accounts';
 import type { AccountValue } from '../ledger/tables';
@@ -33,12 +35,18 @@ export function getKycRestriction({ kycStatus }: Requester): Restriction | null 
   return { ...KYC_WORDING[kycStatus], code: 'kyc_unverified', endsAt: null, remedy };
 }
 
-export function getRequester(db: Database, memberId: string): Promise<Requester> {
+export function selectRequester(
+  db: Database,
+  memberId: string,
+): SelectQueryBuilder<Tables, 'users', Requester> {
   return db
     .selectFrom('users')
-    .select(['id', 'kycStatus', 'dateOfBirth', 'retiredAt', 'withdrawalsHeldUntil'])
-    .where('id', '=', memberId)
-    .executeTakeFirstOrThrow();
+    .select(['users.id', 'kycStatus', 'dateOfBirth', 'retiredAt', 'withdrawalsHeldUntil'])
+    .where('users.id', '=', memberId);
+}
+
+export function getRequester(db: Database, memberId: string): Promise<Requester> {
+  return selectRequester(db, memberId).executeTakeFirstOrThrow();
 }
 
 /**

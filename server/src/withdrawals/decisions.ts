@@ -9,6 +9,7 @@ import type { WithdrawalAction } from '@rumbu/contract/staff/withdrawals';
 import type { Updateable } from 'kysely';
 import { recordAuditEvent } from '../audit/record';
 import type { Actor } from '../auth/actor';
+import { findCurrentBankAccount } from '../bank-accounts/records';
 import type { TransactionScope } from '../dependencies';
 import { ConflictError } from '../errors';
 import { reverseTransaction } from '../ledger/reversals';
@@ -18,7 +19,7 @@ import { getEmployerDecisionColumns } from '../requests/employer-decisions';
 import { lockRequester } from '../requests/requester';
 import { recordStateChange } from '../requests/timeline';
 import { assertNotOwnRecord } from '../users/own-record';
-import { findCurrentBankAccount, getWithdrawalEligibility } from './eligibility';
+import { getWithdrawalEligibility } from './eligibility';
 import { getQueuedWithdrawal, listWithdrawalActions, type QueuedWithdrawal } from './queue';
 import type { WithdrawalTable } from './tables';
 

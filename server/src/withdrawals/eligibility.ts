@@ -1,13 +1,14 @@
 import { Decimal, toAmount } from '@rumbu/contract';
 import type { PayoutAccount, WithdrawalEligibility } from '@rumbu/contract/api/withdrawals';
-import type { Selectable } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../database/connection';
+import { executePrepared } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
+import { NotFoundError } from '../errors';
 import { findOwnAccount } from '../ledger/accounts';
 import { getClearedFunds } from '../ledger/clearing';
-import { hasOpenShortfall } from '../ledger/shortfalls';
-import { getRequester } from '../requests/requester';
-import type { BankAccountTable } from '../users/tables';
+import { selectOpenShortfalls } from '../ledger/shortfalls';
+import { selectRequester, type Requester } from '../requests/requester';
 import { PAYOUT_ACCOUNT } from './queries';
 import { listWithdrawalRestrictions, type WithdrawalContext } from './restrictions';
 import { isPensioner, listRetirementRestrictions } from './retirement';
@@ -20,33 +21,30 @@ const NO_FUNDS: WithdrawalContext['funds'] = {
   nextClearsAt: null,
 };
 
-type CurrentBankAccount = Pick<Selectable<BankAccountTable>, 'id' | 'status'> & {
-  payoutAccount: PayoutAccount;
-};
+type MemberStanding = Requester &
+  Pick<WithdrawalContext, 'bankAccountStatus' | 'hasShortfall' | 'lastWithdrawalAt'> & {
+    payoutAccount: PayoutAccount;
+  };
 
-export function findCurrentBankAccount(
-  db: Database,
-  memberId: string,
-): Promise<CurrentBankAccount | undefined> {
-  return db
-    .selectFrom('bankAccounts')
-    .innerJoin('banks', 'banks.code', 'bankAccounts.bankCode')
-    .select(['bankAccounts.id', 'bankAccounts.status', PAYOUT_ACCOUNT.as('payoutAccount')])
-    .where('bankAccounts.userId', '=', memberId)
-    .where('bankAccounts.replacedAt', 'is', null)
-    .executeTakeFirst();
-}
-
-async function findLastWithdrawalTime(db: Database, memberId: string): Promise<Date | null> {
-  const latest = await db
-    .selectFrom('withdrawals')
-    .select('createdAt')
-    .where('memberId', '=', memberId)
-    .where('state', '<>', 'rejected')
-    .orderBy('createdAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return latest?.createdAt ?? null;
+async function getMemberStanding(db: Database, memberId: string): Promise<MemberStanding> {
+  const query = selectRequester(db, memberId)
+    .leftJoin('bankAccounts', (join) =>
+      join.onRef('bankAccounts.userId', '=', 'users.id').on('replacedAt', 'is', null),
+    )
+    .leftJoin('banks', 'banks.code', 'bankAccounts.bankCode')
+    .select([
+      sql<MemberStanding['bankAccountStatus']>`coalesce(bank_accounts.status, 'none')`.as(
+        'bankAccountStatus',
+      ),
+      PAYOUT_ACCOUNT.as('payoutAccount'),
+      sql<boolean>`exists (${selectOpenShortfalls(memberId)})`.as('hasShortfall'),
+      sql<Date | null>`(
+        select max(created_at) from withdrawals where member_id = users.id and state <> 'rejected'
+      )`.as('lastWithdrawalAt'),
+    ]);
+  const [standing] = await executePrepared(db, 'select_member_standing', query);
+  if (!standing) throw new NotFoundError('member');
+  return standing;
 }
 
 function calculateContributorLimit(
@@ -69,9 +67,8 @@ export async function getWithdrawalEligibility(
 ): Promise<WithdrawalEligibility> {
   const { db, clock } = dependencies;
   const { policy } = dependencies.settings;
-  const member = await getRequester(db, memberId);
+  const member = await getMemberStanding(db, memberId);
   const account = await findOwnAccount(db, memberId);
-  const bankAccount = await findCurrentBankAccount(db, memberId);
   const funds = account ? await getClearedFunds(dependencies, account) : NO_FUNDS;
   const withdrawn = account?.withdrawn ?? '0.00';
   const hasRetired = isPensioner(dependencies, member);
@@ -84,11 +81,11 @@ export async function getWithdrawalEligibility(
     policy,
     member,
     isPensioner: hasRetired,
-    bankAccountStatus: bankAccount?.status ?? 'none',
+    bankAccountStatus: member.bankAccountStatus,
     funds,
     withdrawableBalance,
-    hasShortfall: await hasOpenShortfall(db, memberId),
-    lastWithdrawalAt: await findLastWithdrawalTime(db, memberId),
+    hasShortfall: member.hasShortfall,
+    lastWithdrawalAt: member.lastWithdrawalAt,
   });
   return {
     isEligible: restrictions.length === 0,
@@ -104,6 +101,6 @@ export async function getWithdrawalEligibility(
     withdrawn,
     earlyWithdrawalPercent: policy.earlyWithdrawalPercent,
     withdrawalIntervalMonths: policy.withdrawalIntervalMonths,
-    payoutAccount: bankAccount?.status === 'verified' ? bankAccount.payoutAccount : null,
+    payoutAccount: member.bankAccountStatus === 'verified' ? member.payoutAccount : null,
   };
 }

@@ -1,9 +1,7 @@
 import type { PensionerSummary } from '@rumbu/contract/api/withdrawals';
 import type { Dependencies } from '../dependencies';
-import { getRequester } from '../requests/requester';
 import { getWithdrawalEligibility } from './eligibility';
 import { listWithdrawals } from './queries';
-import { isPensioner } from './retirement';
 
 const RECENT_WITHDRAWAL_COUNT = 3;
 
@@ -12,12 +10,13 @@ export async function getPensionerSummary(
   dependencies: Dependencies,
   memberId: string,
 ): Promise<PensionerSummary | null> {
-  const { db } = dependencies;
-  if (!isPensioner(dependencies, await getRequester(db, memberId))) return null;
-  const { withdrawableBalance, restrictions } = await getWithdrawalEligibility(
+  const { isPensioner, withdrawableBalance, restrictions } = await getWithdrawalEligibility(
     dependencies,
     memberId,
   );
-  const { items } = await listWithdrawals(db, memberId, { limit: RECENT_WITHDRAWAL_COUNT });
+  if (!isPensioner) return null;
+  const { items } = await listWithdrawals(dependencies.db, memberId, {
+    limit: RECENT_WITHDRAWAL_COUNT,
+  });
   return { withdrawableBalance, restrictions, recentWithdrawals: items };
 }

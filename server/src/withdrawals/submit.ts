@@ -6,6 +6,7 @@ import {
 } from '@rumbu/contract/api/withdrawals';
 import type { Actor } from '../auth/actor';
 import { verifyPin } from '../auth/pin';
+import { findCurrentBankAccount } from '../bank-accounts/records';
 import type { Dependencies, TransactionScope } from '../dependencies';
 import { CredentialError, RefusalError } from '../errors';
 import { findIdempotentRecordId, runIdempotently } from '../idempotency/service';
@@ -13,7 +14,7 @@ import { postWithdrawal } from '../ledger/withdrawals';
 import { notifyUser } from '../notifications/notify';
 import { describeRestrictions, lockRequester } from '../requests/requester';
 import { recordStateChange } from '../requests/timeline';
-import { findCurrentBankAccount, getWithdrawalEligibility } from './eligibility';
+import { getWithdrawalEligibility } from './eligibility';
 
 async function createWithdrawal(
   scope: TransactionScope,
@@ -23,13 +24,13 @@ async function createWithdrawal(
   const account = await lockRequester(scope, memberId);
   const bankAccount = await findCurrentBankAccount(scope.db, memberId);
   const eligibility = await getWithdrawalEligibility(scope, memberId);
-  if (!eligibility.isEligible || !account || bankAccount?.status !== 'verified') {
+  if (!eligibility.isEligible || !account || !bankAccount || !eligibility.payoutAccount) {
     throw new RefusalError('not_eligible', describeRestrictions(eligibility.restrictions));
   }
   const amountError = getWithdrawalAmountError(amount, eligibility.withdrawableBalance);
   if (amountError) throw new RefusalError('invalid_amount', amountError, { field: 'amount' });
 
-  const destination = formatPayoutAccount(bankAccount.payoutAccount);
+  const destination = formatPayoutAccount(eligibility.payoutAccount);
   const transaction = await postWithdrawal(scope, {
     accountId: account.id,
     amount,
