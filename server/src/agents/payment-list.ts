@@ -8,10 +8,29 @@ import { toContainsPattern } from '../database/search';
 import { listMatchingUserIds } from '../members/search';
 import { contributionStatus } from './contribution-status';
 
-/** The test of `state` lets the planner use its index. */
-function hasStatus(status: 'credited' | 'held'): RawBuilder<boolean> {
-  return sql`agent_contributions.state = ${status} and ${contributionStatus} = ${status}`;
+/** Computes `contributionStatus` only for the few payments in `state` that have a reversal. */
+function hasStatus(state: 'credited' | 'held'): RawBuilder<boolean> {
+  return sql`agent_contributions.state = ${state} and not exists (
+    select from transactions
+    where reversed_transaction_id = agent_contributions.transaction_id and ${contributionStatus} = 'reversed'
+  )`;
 }
+
+/** Subqueries run only for the rows of the page. With joins, the planner tests every payment in page order. */
+const DETAIL_COLUMNS = [
+  sql<string>`(select full_name from users where id = member_id)`.as('memberName'),
+  sql<string>`(select member_number from users where id = member_id)`.as('memberNumber'),
+  sql<string>`(select full_name from users where id = agent_contributions.agent_id)`.as(
+    'agentName',
+  ),
+  sql<string | null>`(select reference from transactions where id = transaction_id)`.as(
+    'transactionReference',
+  ),
+  sql<string | null>`(
+    select bank_reference from bank_matches where transaction_id = agent_contributions.transaction_id
+  )`.as('bankReference'),
+  contributionStatus.as('status'),
+];
 
 /** Reads `search` as a whole reference, or else as a member or an agent, or else as part of a reference. */
 async function buildSearchCondition(db: Database, search: string): Promise<RawBuilder<boolean>> {
@@ -32,16 +51,7 @@ export async function listAgentPayments(
   db: Database,
   { status, search, ...pageQuery }: AgentPaymentQuery,
 ): Promise<Page<AgentPayment>> {
-  let query = db
-    .selectFrom('agentContributions')
-    .innerJoin('users as member', 'member.id', 'agentContributions.memberId')
-    .innerJoin('users as agent', 'agent.id', 'agentContributions.agentId')
-    .leftJoin('bankMatches', 'bankMatches.transactionId', 'agentContributions.transactionId')
-    .leftJoin('transactions', 'transactions.id', 'agentContributions.transactionId')
-    .selectAll('agentContributions')
-    .select('transactions.reference as transactionReference')
-    .select(['member.fullName as memberName', 'member.memberNumber', 'agent.fullName as agentName'])
-    .select(['bankMatches.bankReference', contributionStatus.as('status')]);
+  let query = db.selectFrom('agentContributions').selectAll().select(DETAIL_COLUMNS);
   if (status !== 'all') query = query.where(hasStatus(status));
   if (search) query = query.where(await buildSearchCondition(db, search));
   const order = status === 'all' ? 'desc' : 'asc';

@@ -33,7 +33,11 @@ async function postNewContribution(
   const id = createId();
   const notice = buildCreditedNotice(body);
   const [posted] = await insertAgentCredit(db, {
-    ...body,
+    memberId: body.memberId,
+    reference: body.reference,
+    type: body.type,
+    channel: body.channel,
+    amount: body.amount,
     agentId: request.userId,
     idempotencyKey: request.key,
     operation: request.operation,

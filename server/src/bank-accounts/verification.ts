@@ -1,5 +1,6 @@
 import type { Page, PageQuery } from '@rumbu/contract';
 import type { BankAccountDecision, PendingBankAccount } from '@rumbu/contract/staff/bank-accounts';
+import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/record';
 import type { Actor } from '../auth/actor';
 import type { Database } from '../database/connection';
@@ -16,22 +17,26 @@ import { findBankAccount } from './records';
 import type { StoredBankAccount } from './tables';
 
 /** Leaves out members whose KYC is rejected: their resubmission brings the account back. */
+const IS_OWNER_ELIGIBLE = sql<boolean>`not exists (
+  select from users where id = user_id and (status = 'closed' or kyc_status = 'rejected')
+)`;
+
 export async function listPendingBankAccounts(
   db: Database,
   pageQuery: PageQuery,
 ): Promise<Page<PendingBankAccount> & { waitingCount: number }> {
   const pending = db
     .selectFrom('bankAccounts')
+    .where('bankAccounts.status', '=', 'pending')
+    .where('replacedAt', 'is', null)
+    .where(IS_OWNER_ELIGIBLE);
+  const bankAccounts = pending
     .innerJoin('users', 'users.id', 'bankAccounts.userId')
     .innerJoin('banks', 'banks.code', 'bankAccounts.bankCode')
     .select(['bankAccounts.id', 'bankAccounts.createdAt', 'bankAccounts.name as accountName'])
     .select(['banks.name as bankName', 'enteredByAgentId'])
-    .select(['userId as memberId', 'fullName', 'memberNumber', 'kycStatus'])
-    .where('bankAccounts.status', '=', 'pending')
-    .where('replacedAt', 'is', null)
-    .where('kycStatus', '<>', 'rejected')
-    .where('users.status', '<>', 'closed');
-  const page = await fetchPage(pending, pageQuery, { table: 'bankAccounts', order: 'asc' });
+    .select(['userId as memberId', 'fullName', 'memberNumber', 'kycStatus']);
+  const page = await fetchPage(bankAccounts, pageQuery, { table: 'bankAccounts', order: 'asc' });
   return {
     ...mapPage(page, (row) => ({
       ...row,

@@ -29,18 +29,19 @@ export async function listSubmissions(
 ): Promise<Page<KycQueueItem> & { waitingCount: number }> {
   const current = db
     .selectFrom('kycSubmissions')
-    .innerJoin('users', 'users.id', 'kycSubmissions.userId')
-    .select(['kycSubmissions.id', 'kycSubmissions.status', 'kycSubmissions.createdAt'])
-    .select(['userId as memberId', 'fullName', 'memberNumber', AGENT_NAME, EMPLOYER_NAME])
     .where('replacedAt', 'is', null)
-    .where('users.status', '<>', 'closed')
+    .where(sql<boolean>`not exists (select from users where id = user_id and status = 'closed')`)
     .where(isMemberVisibleTo(actor, 'kycSubmissions.userId'));
   const filtered =
     filter === 'decidedByEmployer'
       ? current.where('decidedByEmployerId', 'is not', null)
       : current.where('kycSubmissions.status', '=', filter);
   const order = filter === 'pending' ? 'asc' : 'desc';
-  const page = await fetchPage(filtered, pageQuery, { table: 'kycSubmissions', order });
+  const submissions = filtered
+    .innerJoin('users', 'users.id', 'kycSubmissions.userId')
+    .select(['kycSubmissions.id', 'kycSubmissions.status', 'kycSubmissions.createdAt'])
+    .select(['userId as memberId', 'fullName', 'memberNumber', AGENT_NAME, EMPLOYER_NAME]);
+  const page = await fetchPage(submissions, pageQuery, { table: 'kycSubmissions', order });
   return {
     ...mapPage(page, (row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
     waitingCount: await countRows(current.where('kycSubmissions.status', '=', 'pending')),

@@ -6,12 +6,19 @@ import {
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection';
 
+const LAST_CODE_POINT = '\u{10FFFF}';
+
 /** A condition that each word of `search` starts a word of the user's name. */
 function matchesNameWords(search: string): RawBuilder<boolean> {
   const words = normalizeForSearch(search).match(/[\p{L}\p{N}]+/gu);
   if (!words) return sql`false`;
-  const textQuery = words.map((word) => `${word}:*`).join(' & ');
-  return sql`to_name_vector(users.search_name) @@ to_tsquery('simple', ${textQuery})`;
+  return sql`to_name_prefixes(users.search_name) @> ${words}`;
+}
+
+/** A range, because `starts_with` makes PostgreSQL test every alternative again on each row found. */
+function hasPrefix(column: string, prefix: string | null): RawBuilder<boolean> {
+  if (prefix === null) return sql`false`;
+  return sql`(${sql.ref(column)} ~>=~ ${prefix} and ${sql.ref(column)} ~<~ ${prefix + LAST_CODE_POINT})`;
 }
 
 /** A whole phone number, or the start of a Nigerian one, in E.164. */
@@ -24,8 +31,8 @@ function readPhonePrefix(search: string): string | null {
 export function matchesUserSearch(search: string): RawBuilder<boolean> {
   return sql`(
     ${matchesNameWords(search)}
-    or starts_with(users.email, ${search.toLowerCase()})
-    or starts_with(users.phone, ${readPhonePrefix(search)})
+    or ${hasPrefix('users.email', search.toLowerCase())}
+    or ${hasPrefix('users.phone', readPhonePrefix(search))}
     or users.member_number = ${readTypedMemberNumber(search)}
     or users.pension_number = ${readTypedPensionNumber(search)}
   )`;

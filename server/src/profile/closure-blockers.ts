@@ -25,14 +25,20 @@ const BLOCKER_SUBQUERIES: Record<ClosureBlocker, RawBuilder<unknown>> = {
   transfer: selectOpenTransfers(sql.ref('users.id')),
   handover: sql`
     select from child_handovers join children on children.id = child_handovers.child_id
-    where state = 'requested' and users.id in (parent_user_id, recipient_user_id)`,
+    where state = 'requested' and parent_user_id = users.id
+    union all
+    select from child_handovers where state = 'requested' and recipient_user_id = users.id`,
   shortfall: selectOpenShortfalls(sql.ref('users.id')),
 };
 
-/** The blockers of the member `users.id`, as one expression, so that a queue needs no query per row. */
+/**
+ * The blockers of the member `users.id`, as one expression, so that a queue needs no query per row.
+ * OFFSET 0 stops the planner from reading every member's open requests into a hash table.
+ */
 export const CLOSURE_BLOCKERS = sql<ClosureBlocker[]>`array_remove(array[${sql.join(
   Object.entries(BLOCKER_SUBQUERIES).map(
-    ([blocker, subquery]) => sql`case when exists (${subquery}) then ${sql.lit(blocker)} end`,
+    ([blocker, subquery]) =>
+      sql`case when exists (${subquery} offset 0) then ${sql.lit(blocker)} end`,
   ),
 )}], null)`;
 

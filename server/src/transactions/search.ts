@@ -35,13 +35,21 @@ function buildAmountCondition(text: string): Expression<SqlBool> {
   return sql`${amount}::numeric in (amount, trunc(amount), amount + fee)`;
 }
 
+/** Unicode normalization is slow, and card and agent references do not need it. */
+function buildSourceCondition(pattern: string): Expression<SqlBool> {
+  return sql`case
+    when source_reference ~ '[^A-Za-z0-9 •]' then ${NORMALIZED_SOURCE} ilike ${pattern}
+    else source_reference collate "C" ilike ${pattern}
+  end`;
+}
+
 function buildTermCondition(term: string): Expression<SqlBool> {
   const kinds = findKindsByTerm(term);
   const pattern = toContainsPattern(term);
   return sql`(
     kind = any(${kinds}) or contribution_type = any(${kinds})
     or ${buildAmountCondition(term)}
-    or reference ilike ${pattern} or ${NORMALIZED_SOURCE} ilike ${pattern}
+    or reference like ${pattern.toUpperCase()} or ${buildSourceCondition(pattern)}
   )`;
 }
 

@@ -22,6 +22,10 @@ export type TransferRow = Selectable<PfaTransferTable> &
     isSuperseded: boolean;
   };
 
+export function isTransferVisibleTo(actor: Actor): RawBuilder<boolean> {
+  return isRequestVisibleTo(actor, 'pfaTransfers', UNDECIDED_TRANSFER_STATES);
+}
+
 export function selectVisibleTransfers(
   db: Database,
   actor: Actor,
@@ -37,7 +41,7 @@ export function selectVisibleTransfers(
       sql<string>`(select name from pfas where pfas.id = to_pfa_id)`.as('toPfaName'),
       hasLaterRequest('pfaTransfers').as('isSuperseded'),
     ])
-    .where(isRequestVisibleTo(actor, 'pfaTransfers', UNDECIDED_TRANSFER_STATES));
+    .where(isTransferVisibleTo(actor));
 }
 
 export function getTransferRow(

@@ -17,7 +17,12 @@ import { matchesUserSearch } from '../members/search';
 import { getRequester } from '../requests/requester';
 import { listStateChanges } from '../requests/timeline';
 import { hasOpenWithdrawal } from '../withdrawals/queries';
-import { getTransferRow, selectVisibleTransfers, type TransferRow } from './queries';
+import {
+  getTransferRow,
+  isTransferVisibleTo,
+  selectVisibleTransfers,
+  type TransferRow,
+} from './queries';
 
 /** The state machine of a transfer: every staff decision is checked against this list. */
 export function listTransferActions(
@@ -83,9 +88,10 @@ export function countWaitingTransfers(
   actor: Actor,
 ): Promise<{ count: number }> {
   const states = actor.role === 'administrator' ? OPEN_TRANSFER_STATES : UNDECIDED_TRANSFER_STATES;
-  return selectVisibleTransfers(db, actor)
-    .clearSelect()
+  return db
+    .selectFrom('pfaTransfers')
     .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where(isTransferVisibleTo(actor))
     .where('pfaTransfers.state', 'in', states)
     .executeTakeFirstOrThrow();
 }
