@@ -1,6 +1,12 @@
 import * as z from 'zod';
 import { stateChangeSchema } from '../api/requests';
-import { idSchema, pageQuerySchema, reasonInputSchema, searchInputSchema } from '../schemas';
+import {
+  emptySchema,
+  idSchema,
+  pageQuerySchema,
+  reasonInputSchema,
+  searchInputSchema,
+} from '../schemas';
 
 /** How long an administrator can overrule an employer's rejection of a withdrawal or a transfer. */
 export const REINSTATEMENT_WINDOW_DAYS = 30;
@@ -25,3 +31,14 @@ export const staffStateChangeSchema = stateChangeSchema.extend({
 export type StaffStateChange = z.infer<typeof staffStateChangeSchema>;
 
 export const decisionReasonSchema = z.object({ reason: reasonInputSchema });
+
+// The parts that the endpoints of withdrawals and transfers share.
+export const WAITING_COUNT = {
+  method: 'GET',
+  access: DECIDER_ROLES,
+  response: z.object({ count: z.number() }),
+} as const;
+export const DECISION = { method: 'POST', access: DECIDER_ROLES, response: emptySchema } as const;
+export const REJECTION = { ...DECISION, body: decisionReasonSchema } as const;
+export const ADMINISTRATOR_DECISION = { ...DECISION, access: ['administrator'] } as const;
+export const OVERRULING = { ...ADMINISTRATOR_DECISION, body: decisionReasonSchema } as const;

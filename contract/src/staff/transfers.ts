@@ -1,13 +1,17 @@
 import * as z from 'zod';
 import { transferSchema, transferStateSchema } from '../api/transfers';
 import { defineEndpoint } from '../endpoint';
-import { amountSchema, createPageSchema, emptySchema, idSchema } from '../schemas';
+import { amountSchema, createPageSchema, idSchema } from '../schemas';
 import {
+  ADMINISTRATOR_DECISION,
   DECIDER_ROLES,
-  decisionReasonSchema,
+  DECISION,
+  OVERRULING,
+  REJECTION,
   requesterSchema,
   requestQueueQuerySchema,
   staffStateChangeSchema,
+  WAITING_COUNT,
 } from './requests';
 
 const transferActionSchema = z.enum([
@@ -43,7 +47,6 @@ const transferQueueQuerySchema = requestQueueQuerySchema.extend({
 export type TransferQueueQuery = z.output<typeof transferQueueQuerySchema>;
 
 const params = z.object({ transferId: idSchema });
-const decision = { method: 'POST', params, response: emptySchema } as const;
 
 export const staffTransfersApi = {
   listTransfers: defineEndpoint({
@@ -55,11 +58,9 @@ export const staffTransfersApi = {
     response: createPageSchema(staffTransferSchema),
   }),
   countWaiting: defineEndpoint({
-    method: 'GET',
+    ...WAITING_COUNT,
     path: '/staff/transfers/count',
     summary: 'Count the transfers that the caller can decide or complete',
-    access: DECIDER_ROLES,
-    response: z.object({ count: z.number() }),
   }),
   getTransfer: defineEndpoint({
     method: 'GET',
@@ -70,42 +71,39 @@ export const staffTransfersApi = {
     response: staffTransferDetailSchema,
   }),
   startReview: defineEndpoint({
-    ...decision,
+    ...DECISION,
     path: '/staff/transfers/:transferId/review',
     summary: 'Mark a requested transfer as under review',
-    access: DECIDER_ROLES,
+    params,
   }),
   approveTransfer: defineEndpoint({
-    ...decision,
+    ...DECISION,
     path: '/staff/transfers/:transferId/approve',
     summary: 'Approve an undecided transfer',
-    access: DECIDER_ROLES,
+    params,
   }),
   rejectTransfer: defineEndpoint({
-    ...decision,
+    ...REJECTION,
     path: '/staff/transfers/:transferId/reject',
     summary: 'Reject an undecided transfer',
-    access: DECIDER_ROLES,
-    body: decisionReasonSchema,
+    params,
   }),
   revokeApproval: defineEndpoint({
-    ...decision,
+    ...OVERRULING,
     path: '/staff/transfers/:transferId/revoke',
     summary: 'Reject an approved transfer',
-    access: ['administrator'],
-    body: decisionReasonSchema,
+    params,
   }),
   reinstateTransfer: defineEndpoint({
-    ...decision,
+    ...OVERRULING,
     path: '/staff/transfers/:transferId/reinstate',
     summary: 'Approve a transfer that an employer rejected',
-    access: ['administrator'],
-    body: decisionReasonSchema,
+    params,
   }),
   completeTransfer: defineEndpoint({
-    ...decision,
+    ...ADMINISTRATOR_DECISION,
     path: '/staff/transfers/:transferId/complete',
     summary: "Move an approved transfer's pension to the new PFA",
-    access: ['administrator'],
+    params,
   }),
 };

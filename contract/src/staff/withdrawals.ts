@@ -5,17 +5,21 @@ import {
   amountSchema,
   createPageSchema,
   createTextSchema,
-  emptySchema,
   idSchema,
   instantSchema,
   pageQuerySchema,
 } from '../schemas';
 import {
+  ADMINISTRATOR_DECISION,
   DECIDER_ROLES,
+  DECISION,
   decisionReasonSchema,
+  OVERRULING,
+  REJECTION,
   requesterSchema,
   requestQueueQuerySchema,
   staffStateChangeSchema,
+  WAITING_COUNT,
 } from './requests';
 
 const withdrawalActionSchema = z.enum([
@@ -93,7 +97,6 @@ const payoutSummarySchema = z.object({
 export type PayoutSummary = z.infer<typeof payoutSummarySchema>;
 
 const params = z.object({ withdrawalId: idSchema });
-const decision = { method: 'POST', params, response: emptySchema } as const;
 
 export const staffWithdrawalsApi = {
   listWithdrawals: defineEndpoint({
@@ -105,11 +108,9 @@ export const staffWithdrawalsApi = {
     response: createPageSchema(staffWithdrawalSchema),
   }),
   countWaiting: defineEndpoint({
-    method: 'GET',
+    ...WAITING_COUNT,
     path: '/staff/withdrawals/count',
     summary: "Count the withdrawals that wait for the caller's decision or record",
-    access: DECIDER_ROLES,
-    response: z.object({ count: z.number() }),
   }),
   getWithdrawal: defineEndpoint({
     method: 'GET',
@@ -120,44 +121,41 @@ export const staffWithdrawalsApi = {
     response: staffWithdrawalDetailSchema,
   }),
   approveWithdrawal: defineEndpoint({
-    ...decision,
+    ...DECISION,
     path: '/staff/withdrawals/:withdrawalId/approve',
     summary: 'Approve a submitted withdrawal',
-    access: DECIDER_ROLES,
+    params,
   }),
   rejectWithdrawal: defineEndpoint({
-    ...decision,
+    ...REJECTION,
     path: '/staff/withdrawals/:withdrawalId/reject',
     summary: 'Reject a submitted withdrawal and restore its units',
-    access: DECIDER_ROLES,
-    body: decisionReasonSchema,
+    params,
   }),
   revokeApproval: defineEndpoint({
-    ...decision,
+    ...OVERRULING,
     path: '/staff/withdrawals/:withdrawalId/revoke',
     summary: 'Reject an approved withdrawal that is in no payment file',
-    access: ['administrator'],
-    body: decisionReasonSchema,
+    params,
   }),
   reinstateWithdrawal: defineEndpoint({
-    ...decision,
+    ...OVERRULING,
     path: '/staff/withdrawals/:withdrawalId/reinstate',
     summary: 'Approve a withdrawal that an employer rejected',
-    access: ['administrator'],
-    body: decisionReasonSchema,
+    params,
   }),
   recordPayment: defineEndpoint({
-    ...decision,
+    ...ADMINISTRATOR_DECISION,
     path: '/staff/withdrawals/:withdrawalId/payment',
     summary: 'Record, as a second administrator, that the bank paid a withdrawal',
-    access: ['administrator'],
+    params,
     body: bankPaymentSchema,
   }),
   recordRefusal: defineEndpoint({
-    ...decision,
+    ...ADMINISTRATOR_DECISION,
     path: '/staff/withdrawals/:withdrawalId/refusal',
     summary: 'Record, as a second administrator, that the bank refused a withdrawal',
-    access: ['administrator'],
+    params,
     body: decisionReasonSchema,
   }),
   getPayoutSummary: defineEndpoint({
