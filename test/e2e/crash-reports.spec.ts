@@ -1,6 +1,7 @@
 import { signIn, unlockApp } from './support/auth';
+import { crashTransactionsScreen } from './support/crash';
 import { test as baseTest, expect } from './support/fixtures';
-import { createFundedMember, openTab } from './support/member';
+import { createFundedMember } from './support/member';
 
 // React logs the crash, and the default context fails a test on any console error.
 const test = baseTest.extend({
@@ -27,23 +28,6 @@ async function captureEnvelopes(page, stack) {
     );
   }, metaTag);
   return envelopes;
-}
-
-/** Makes the formatting of a time throw `message`, and opens Transactions, which formats one. */
-async function crashTransactionsScreen(page, message) {
-  await page.getByRole('group', { name: 'Total value' }).waitFor();
-  await page.evaluate((text) => {
-    console.log(text);
-    const { getMinutes } = Date.prototype;
-    window.restoreDate = () => Object.assign(Date.prototype, { getMinutes });
-    Object.assign(Date.prototype, {
-      getMinutes() {
-        throw new RangeError(text);
-      },
-    });
-  }, message);
-  await openTab(page, 'Transactions');
-  await page.getByRole('heading', { name: 'Something went wrong' }).waitFor();
 }
 
 test('the report of a crash while signed in holds no personal data', async ({ page, stack }) => {

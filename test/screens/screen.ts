@@ -57,7 +57,7 @@ export const byTab = createLocatorFactory('tab');
 export const byTextbox = createLocatorFactory('textbox');
 
 /** A button of the open dialog, whose name the covered screen may also use. */
-export function byDialogButton(name: string): Locate {
+export function byDialogButton(name: string | RegExp): Locate {
   return (page) => page.getByRole('dialog').getByRole('button', { name, exact: true });
 }
 

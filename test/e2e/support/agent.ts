@@ -61,22 +61,34 @@ export async function pickPhoto(page: Page, fieldName: string, sampleFileName: s
   await field.getByRole('button', { name: 'Retake' }).waitFor();
 }
 
-/** Fills and submits Add member for Hauwa Garba, starting from the Dashboard. */
-export async function registerNewMember(page: Page, email: string) {
-  await pressButton(page, 'Add member');
-  await page.getByRole('textbox', { name: 'Full name' }).fill('Hauwa Garba');
+export async function fillNewMemberDetails(page: Page, fullName: string, email: string) {
+  await page.getByRole('textbox', { name: 'Full name' }).fill(fullName);
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Phone number' }).fill('0805 555 0123');
   await page.getByRole('textbox', { name: 'Date of birth' }).fill('09/03/1988');
-  await pressButton(page, 'Continue');
+}
+
+export async function fillNewMemberId(page: Page) {
   await page.getByRole('textbox', { name: 'National ID number' }).fill('12345678901');
   await pickPhoto(page, 'ID photo', 'id-card.jpg');
+}
+
+export async function fillNewMemberBank(page: Page, accountName: string) {
+  await fillBankAccount(page);
+  await page.getByRole('textbox', { name: 'Name on the account' }).fill(accountName);
+  await selectOption(page, 'Pension fund administrator', 'Pensions');
+  await page.getByRole('checkbox', { name: 'The member agrees' }).click();
+}
+
+/** Fills and submits Add member for Hauwa Garba, starting from the Dashboard. */
+export async function registerNewMember(page: Page, email: string) {
+  await pressButton(page, 'Add member');
+  await fillNewMemberDetails(page, 'Hauwa Garba', email);
+  await pressButton(page, 'Continue');
+  await fillNewMemberId(page);
   await pressButton(page, 'Continue');
   await pickPhoto(page, 'Selfie', 'selfie.jpg');
   await pressButton(page, 'Continue');
-  await fillBankAccount(page);
-  await page.getByRole('textbox', { name: 'Name on the account' }).fill('Hauwa Garba');
-  await selectOption(page, 'Pension fund administrator', 'Pensions');
-  await page.getByRole('checkbox', { name: 'The member agrees' }).click();
+  await fillNewMemberBank(page, 'Hauwa Garba');
   await pressButton(page, 'Register member');
 }

@@ -1,5 +1,6 @@
 import { recordContribution } from '../../e2e/support/agent';
 import { byButton, byHeading, byTab, byTextbox, defineScreens } from '../screen';
+import { RECORDING_STEPS, REGISTRATION_STEPS } from './agent-flows';
 
 const NEW_AGENT_EMAIL = 'agent.new@example.com';
 
@@ -52,6 +53,7 @@ export const AGENT_SCREENS = defineScreens(
       taps: [byButton('Add member')],
       marker: byTextbox('Full name'),
       submitLabel: 'Continue',
+      steps: REGISTRATION_STEPS,
     },
     'choose-member': {
       route: 'record-contribution',
@@ -64,6 +66,7 @@ export const AGENT_SCREENS = defineScreens(
       taps: [byTab('Record'), byButton(/Amina Yusuf/)],
       marker: byTextbox('Amount'),
       submitLabel: 'Continue',
+      steps: RECORDING_STEPS,
     },
     'queue-item': {
       route: 'queue-item',

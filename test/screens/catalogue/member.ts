@@ -1,3 +1,5 @@
+import { getUserByEmail } from '../../../dev/factories/clients';
+import { createSession } from '../../../server/src/auth/sessions';
 import {
   byButton,
   byDialog,
@@ -9,6 +11,7 @@ import {
   defineScreens,
   type Locate,
 } from '../screen';
+import { ADD_CHILD_STEPS, KYC_STEPS, PAYMENT_STEPS, WITHDRAWAL_STEPS } from './member-flows';
 
 const UNFUNDED_EMAIL = 'fund@example.com';
 const UNVERIFIED_EMAIL = 'kyc.new@example.com';
@@ -68,13 +71,22 @@ export const MEMBER_SCREENS = [
       taps: [byTab('Plan'), byRadio('Income')],
       marker: (page) => page.getByRole('radio', { name: 'Income', checked: true }),
     },
-    more: { route: 'more', taps: listMoreTaps(), marker: byHeading('More') },
+    more: {
+      route: 'more',
+      taps: listMoreTaps(),
+      marker: byHeading('More'),
+      steps: { 'sign-out': { taps: [byButton('Sign out')], marker: byDialog('Sign out') } },
+    },
     statements: {
       route: 'statements',
       taps: listMoreTaps('Statements'),
       marker: byHeading('Statements'),
       emptyEmail: UNVERIFIED_EMAIL,
       hasErrorState: true,
+      steps: {
+        periods: { taps: [byButton('Period:')], marker: byDialog('Period') },
+        dates: { taps: [byRadio('Choose dates')], marker: byTextbox('Start date') },
+      },
     },
     withdraw: {
       route: 'withdraw',
@@ -95,6 +107,7 @@ export const MEMBER_SCREENS = [
       taps: listMoreTaps('Identity'),
       marker: byHeading('Your identity'),
       hasErrorState: true,
+      steps: { photo: { taps: [byButton('ID photo')], marker: byDialog('ID photo') } },
     },
     'bank-account': {
       route: 'bank-account',
@@ -142,9 +155,14 @@ export const MEMBER_SCREENS = [
     },
     devices: {
       route: 'devices',
+      async prepare(_page, stack) {
+        const { id } = await getUserByEmail(stack, 'ada@example.com');
+        await createSession(stack.dependencies, id, 'Tecno Spark 20');
+      },
       taps: listMoreTaps('Settings', 'Signed-in devices'),
       marker: byHeading('Signed-in devices'),
       hasErrorState: true,
+      steps: { 'sign-out': { taps: [byButton('Sign out')], marker: byDialog('Sign out') } },
     },
     'close-account': {
       route: 'close-account',
@@ -152,6 +170,9 @@ export const MEMBER_SCREENS = [
       marker: byHeading('Close account'),
       emptyEmail: UNFUNDED_EMAIL,
       hasErrorState: true,
+      steps: {
+        requested: { taps: [byButton('Ask to close')], marker: byHeading('We have your request') },
+      },
     },
   }),
   ...defineMemberScreens('schedules@example.com', {
@@ -161,6 +182,7 @@ export const MEMBER_SCREENS = [
       marker: byHeading('Schedules'),
       emptyEmail: UNFUNDED_EMAIL,
       hasErrorState: true,
+      steps: { delete: { taps: [byButton('Delete')], marker: byDialog('Delete this schedule') } },
     },
     'new-schedule': {
       route: 'schedule-form',
@@ -173,6 +195,7 @@ export const MEMBER_SCREENS = [
       marker: byHeading('Cards'),
       emptyEmail: UNFUNDED_EMAIL,
       hasErrorState: true,
+      steps: { remove: { taps: [byButton('Remove')], marker: byDialog('Remove') } },
     },
   }),
   ...defineMemberScreens('parent@example.com', {
@@ -189,10 +212,22 @@ export const MEMBER_SCREENS = [
       marker: byHeading(/^(Amara Eze|Child)$/),
       hasErrorState: true,
     },
+    handover: {
+      route: 'child',
+      taps: listMoreTaps('Children', /Chidi Eze/),
+      marker: byHeading('Hand this pension over'),
+      submitLabel: 'Request handover',
+    },
+    'rejected-scan': {
+      route: 'child',
+      taps: listMoreTaps('Children', /Kelechi Eze/),
+      marker: byButton('Choose file'),
+    },
     'add-child': {
       route: 'add-child',
       taps: listMoreTaps('Children', 'Add a child'),
       marker: byTextbox(/name/i),
+      steps: ADD_CHILD_STEPS,
     },
   }),
   ...defineMemberScreens('pensioner@example.com', {
@@ -225,6 +260,28 @@ export const MEMBER_SCREENS = [
       taps: [byButton('Verify your identity')],
       marker: byButton('Continue'),
       submitLabel: 'Continue',
+      steps: KYC_STEPS,
+    },
+  }),
+  ...defineMemberScreens('retiring@example.com', {
+    'early-withdrawal': {
+      route: 'withdraw',
+      taps: [byButton('Withdraw')],
+      marker: byTextbox('Amount'),
+      submitLabel: 'Review withdrawal',
+      steps: WITHDRAWAL_STEPS,
+    },
+    retiring: {
+      route: 'retirement',
+      taps: listMoreTaps('Retirement'),
+      marker: byButton('I have retired'),
+      steps: {
+        confirmation: { taps: [byButton('I have retired')], marker: byDialog('Have you retired') },
+        result: {
+          taps: [byDialogButton('Yes, I have retired')],
+          marker: byButton('Withdraw money'),
+        },
+      },
     },
   }),
   ...defineMemberScreens('stuck@example.com', {
@@ -241,6 +298,13 @@ export const MEMBER_SCREENS = [
       marker: byHeading('Transfer PFA'),
       emptyEmail: UNFUNDED_EMAIL,
       hasErrorState: true,
+      steps: {
+        cancel: { taps: [byButton('Cancel transfer')], marker: byDialog('Cancel this transfer') },
+        blocked: {
+          taps: [byDialogButton('Keep the transfer'), byButton('New transfer')],
+          marker: byHeading('New transfer'),
+        },
+      },
     },
   }),
   ...defineMemberScreens('planner@example.com', {
@@ -253,6 +317,13 @@ export const MEMBER_SCREENS = [
     },
   }),
   ...defineMemberScreens('invited@example.com', {
+    'first-payment': {
+      route: 'add-fund',
+      taps: [byTab('Add Fund')],
+      marker: byTextbox('Amount'),
+      submitLabel: 'Pay',
+      steps: PAYMENT_STEPS,
+    },
     employers: {
       route: 'employers',
       taps: listMoreTaps('Employers'),
@@ -265,6 +336,11 @@ export const MEMBER_SCREENS = [
           taps: [byDialogButton('Cancel'), byButton('Decline')],
           marker: byDialog('Decline'),
         },
+        linked: {
+          taps: [byDialogButton('Cancel'), byButton('Accept'), byDialogButton('Accept and link')],
+          marker: byButton('End link'),
+        },
+        'end-link': { taps: [byButton('End link')], marker: byDialog('End your link') },
       },
     },
   }),

@@ -1,9 +1,24 @@
+import type { Page } from '@playwright/test';
 import { SAMPLE_PIN } from '../../../dev/factories/users';
 import { enterCode, enterPin, signIn, submitPassword } from '../../e2e/support/auth';
-import { byButton, byHeading, defineScreens } from '../screen';
+import { crashTransactionsScreen } from '../../e2e/support/crash';
+import { byButton, byDialog, byHeading, byTextbox, defineScreens } from '../screen';
 
 async function passEmailCode(page, stack, email: string) {
   await enterCode(page, await submitPassword(page, stack, email));
+}
+
+/** Restarts the app, and answers its version check with `minimum` and a newer release. */
+async function announceRelease(page: Page, minimum: string) {
+  const json = {
+    minimum,
+    latest: '99.0.0',
+    androidStoreUrl: 'https://store.example/rumbu',
+    iosStoreUrl: null,
+  };
+  await page.goto('about:blank');
+  await page.route('**/app/version', (route) => route.fulfill({ json }), { times: 1 });
+  await page.goto('/');
 }
 
 // Each entry signs in as a different user, because the server limits codes per address.
@@ -23,6 +38,14 @@ export const SIGNED_OUT_SCREENS = defineScreens(
       taps: [byButton('Forgot password')],
       marker: byHeading('Reset your password'),
       submitLabel: 'Send code',
+      steps: {
+        code: {
+          prepare: (page) => byTextbox('Email')(page).fill('planner@example.com'),
+          taps: [byButton('Send code')],
+          marker: byHeading('Choose a password'),
+          submitLabel: 'Save password',
+        },
+      },
     },
     activate: {
       route: 'activate',
@@ -47,6 +70,7 @@ export const SIGNED_OUT_SCREENS = defineScreens(
       prepare: (page, stack) => passEmailCode(page, stack, 'retiring@example.com'),
       taps: [],
       marker: byHeading('Enter your PIN'),
+      steps: { replace: { taps: [byButton('Forgot PIN')], marker: byDialog('Replace your PIN') } },
     },
     biometrics: {
       route: 'biometrics',
@@ -65,6 +89,36 @@ export const SIGNED_OUT_SCREENS = defineScreens(
       },
       taps: [],
       marker: byHeading('Unlock Rumbu'),
+      steps: {
+        'wrong-pin': {
+          prepare: (page) => enterPin(page, '905173'),
+          marker: (page) => page.getByRole('alert'),
+        },
+        'sign-out': { taps: [byButton('Forgot PIN')], marker: byDialog('Sign out') },
+      },
+    },
+    'update-available': {
+      route: 'sign-in',
+      prepare: (page) => announceRelease(page, '1.0.0'),
+      taps: [],
+      marker: byButton('Update'),
+    },
+    'update-required': {
+      route: 'index',
+      prepare: (page) => announceRelease(page, '99.0.0'),
+      taps: [],
+      marker: byHeading('Update Rumbu'),
+    },
+    crash: {
+      route: 'index',
+      async prepare(page, stack) {
+        await signIn(page, stack, { email: 'transfer@example.com' });
+        // React logs the crash, and a console error fails the test.
+        await page.evaluate(() => void (console.error = console.info));
+        await crashTransactionsScreen(page, 'Invalid time');
+      },
+      taps: [],
+      marker: byHeading('Something went wrong'),
     },
     'not-found': {
       route: '+not-found',
