@@ -1,4 +1,4 @@
-import type { AgentDashboard } from '@rumbu/contract/api/agent-dashboard';
+import type { AgentActivity, AgentDashboard } from '@rumbu/contract/api/agent-dashboard';
 import type { MemberDetail } from '@rumbu/contract/api/agent-members';
 import { useSyncExternalStore } from 'react';
 import type { QueryState } from '@/components/common/query-view';
@@ -57,13 +57,24 @@ export function useMember(memberId: string): QueryState<MemberDetail> {
   return { ...query, data };
 }
 
-/** `savedAt` is set only while the figures are an old copy that could not be refreshed. */
-export function useDashboard(): QueryState<AgentDashboard> & { savedAt?: string } {
+interface DashboardState extends QueryState<AgentDashboard> {
+  /** Set only while the figures are an old copy that could not be refreshed. */
+  savedAt?: string;
+  /** Set once the server has answered. The stored copy has none. */
+  recentActivity?: AgentActivity[];
+}
+
+export function useDashboard(): DashboardState {
   const { dashboard } = useAgentWorkspace();
   const cached = useStoreValue(dashboard.store);
   const query = useScreenQuery(createDashboardQuery(dashboard));
   const savedAt = query.error ? cached?.savedAt : undefined;
-  return { ...query, data: query.data ?? cached?.data, savedAt };
+  return {
+    ...query,
+    data: query.data ?? cached?.data,
+    savedAt,
+    recentActivity: query.data?.recentActivity,
+  };
 }
 
 /** The cached policy or reference data. It has an error only when there is no copy to use. */

@@ -10,8 +10,10 @@ export function createDashboardQuery(
     queryKey: [agentDashboardApi.getDashboard.path],
     async queryFn() {
       const dashboard = await callApi(agentDashboardApi.getDashboard);
+      // The activity is not stored, because it names members who are not marked for offline use.
+      const figures = { ...dashboard, recentActivity: [] };
       // Full storage must not hide a reply that has arrived.
-      await cache.saveResponse(dashboard).catch(() => undefined);
+      await cache.saveResponse(figures).catch(() => undefined);
       return dashboard;
     },
   };

@@ -143,6 +143,16 @@ test('signing out with unsent work is questioned', async ({ page, stack }) => {
   await expect(page.getByRole('dialog')).toContainText('You have 1 unsent item.');
 });
 
+test("the Dashboard's offline copy names no member", async ({ page, stack }) => {
+  await signInAgent(page, stack);
+  await recordContribution(page, MEMBER, '10,000');
+  await page.getByRole('button', { name: /Ada Okafor.*₦10,000/ }).waitFor();
+  stack.network.isAirplaneMode = true;
+  await restartApp(page);
+  await page.getByRole('group', { name: /^Members: / }).waitFor();
+  await expect(page.getByText(MEMBER)).toHaveCount(0);
+});
+
 test('the Dashboard warns two days before the session expires', async ({ page, stack }) => {
   await goOfflineWithMember(page, stack);
   await page.clock.install({ time: addDays(new Date(), 28) });

@@ -25,7 +25,7 @@ export default function DashboardScreen(): ReactNode {
             <Shortcuts shortcuts={SHORTCUTS} />
           </>
         }
-        end={query.data && <RecentActivity activities={query.data.recentActivity} />}
+        end={query.recentActivity && <RecentActivity activities={query.recentActivity} />}
       />
     </GreetingScreen>
   );
