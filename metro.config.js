@@ -15,4 +15,7 @@ config.transformer.getTransformOptions = async () => ({
   },
 });
 
+// Paper loads this 1.3 MB icon font only if it resolves, and the app gives Paper Feather instead.
+config.resolver.blockList.push(/@expo[\\/]vector-icons[\\/]MaterialCommunityIcons\.js$/);
+
 module.exports = config;

@@ -43,6 +43,11 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
     );
   });
 
+  test('holds Feather as the only set of @expo/vector-icons', async () => {
+    const fonts = (await listSources(platform)).filter((path) => /vector-icons.*\.ttf$/.test(path));
+    expect(fonts).toEqual([expect.stringContaining('Feather.ttf')]);
+  });
+
   test.each(['/dev/', '/test/', '/server/', '/office/', '/contract/src/staff/'])(
     'holds nothing from %s',
     async (directory) => {
