@@ -37,6 +37,11 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+/** True when the server refused the request itself, so that repeating it would fail again. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'refused';
+}
+
 /** An error raised on the client whose `message` is written for the user. */
 export class UserFacingError extends Error {
   override readonly name = 'UserFacingError';

@@ -120,7 +120,8 @@ export const fullNameInputSchema = createTextSchema(120, 'Enter the full name.')
 );
 
 export const reasonInputSchema = createTextSchema(500, 'Give a reason.');
-export const searchInputSchema = createOptionalTextSchema(100);
+export const MAX_SEARCH_LENGTH = 100;
+export const searchInputSchema = createOptionalTextSchema(MAX_SEARCH_LENGTH);
 
 // Keyset pagination.
 

@@ -1,4 +1,4 @@
-import { ApiError, hasErrorCode } from '@rumbu/contract';
+import { ApiError, hasErrorCode, isRefusal } from '@rumbu/contract';
 import { authApi } from '@rumbu/contract/api/auth';
 import type { ApiMiddleware } from '@rumbu/contract/client';
 import { ACCESS_TOKEN_MINUTES } from '@rumbu/contract/rules/sign-in';
@@ -34,8 +34,7 @@ async function requestTokens(core: SessionCore): Promise<void> {
     : core.callApi(authApi.refresh, { body: { refreshToken } });
   const tokens = await response.catch((error: unknown) => {
     // A refused proof must not look like a refusal of the request that waits for the token.
-    const isRefusal = error instanceof ApiError && error.kind === 'refused';
-    throw isRefusal ? new ApiError('unauthorized') : error;
+    throw isRefusal(error) ? new ApiError('unauthorized') : error;
   });
   const isSuperseded = getUnlockedSession(core, sessionId).refreshToken !== refreshToken;
   if (isSuperseded) return;

@@ -1,4 +1,4 @@
-import { ApiError, getErrorMessage } from '@rumbu/contract';
+import { ApiError, getErrorMessage, isRefusal } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { Banner } from './banner';
 import type { IconName } from './icon';
@@ -16,13 +16,12 @@ export function ErrorBanner({
   onRetry?: () => unknown;
 }): ReactNode {
   if (!error) return null;
-  const isRefusal = error instanceof ApiError && error.kind === 'refused';
   return (
     <Banner
       tone="danger"
       icon={getErrorIcon(error)}
       message={getErrorMessage(error)}
-      action={onRetry && !isRefusal ? { label: 'Retry', onPress: onRetry } : undefined}
+      action={onRetry && !isRefusal(error) ? { label: 'Retry', onPress: onRetry } : undefined}
     />
   );
 }

@@ -1,8 +1,7 @@
+import { MAX_SEARCH_LENGTH } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { IconButton } from './icon-button';
 import { TextField, type TextFieldProps } from './text-field';
-
-const MAX_SEARCH_LENGTH = 100;
 
 export function SearchField(props: TextFieldProps): ReactNode {
   const clearButton = (
