@@ -1,6 +1,7 @@
 import { ExpoRoot } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
-import { startCrashReports } from '@/config/crash-reports';
+import { AppShell } from '@/components/system/app-shell';
+import { setSentryDsn } from '@/config/crash-reports';
 import { DeviceContext } from '@/contexts/device';
 import type { Device } from '@/device/types';
 import { setApiUrl } from '@/services/api';
@@ -12,15 +13,21 @@ export interface RootOptions {
   sentryDsn?: string;
 }
 
+/** A component of its own, so that the router's modules are evaluated only when it mounts. */
+function Router(): ReactNode {
+  return <ExpoRoot context={require.context('../app')} />;
+}
+
 /** Builds the app's root component around what an entry point hands in. */
 export function createRoot({ device, apiUrl, sentryDsn }: RootOptions): ComponentType {
-  if (sentryDsn) startCrashReports(sentryDsn);
+  setSentryDsn(sentryDsn);
   setApiUrl(apiUrl);
-  const routes = require.context('../app');
   return function Root(): ReactNode {
     return (
       <DeviceContext value={device}>
-        <ExpoRoot context={routes} />
+        <AppShell>
+          <Router />
+        </AppShell>
       </DeviceContext>
     );
   };

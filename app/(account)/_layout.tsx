@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStackOptions } from '@/hooks/use-stack-options';
+import { useStackProps } from '@/hooks/use-stack-props';
 
 export default function AccountLayout(): ReactNode {
-  return <Stack screenOptions={useStackOptions()} />;
+  return <Stack {...useStackProps()} />;
 }

@@ -1,12 +1,12 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSession } from '@/contexts/session';
-import { useStackOptions } from '@/hooks/use-stack-options';
+import { useStackProps } from '@/hooks/use-stack-props';
 
 export default function AuthLayout(): ReactNode {
   const { pending, biometricsOffer } = useSession();
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack {...useStackProps()}>
       <Stack.Protected guard={pending === null && biometricsOffer === null}>
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="register" />

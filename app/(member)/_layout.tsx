@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStackOptions } from '@/hooks/use-stack-options';
+import { useStackProps } from '@/hooks/use-stack-props';
 
 /** Keeps the tabs below a screen that a link opens directly. */
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MemberLayout(): ReactNode {
-  return <Stack screenOptions={useStackOptions()} />;
+  return <Stack {...useStackProps()} />;
 }

@@ -6,12 +6,19 @@ import {
   SCREEN_BREADCRUMB_CATEGORY,
 } from '@/utils/crash-report-filter';
 
-// The first call into the SDK evaluates all of it, so a build without a DSN makes none.
+let sentryDsn: string | undefined;
+// The first call into the SDK evaluates all of it, so none is made before it is started.
 let isStarted = false;
 
-export function startCrashReports(dsn: string): void {
+export function setSentryDsn(dsn: string | undefined): void {
+  sentryDsn = dsn;
+}
+
+/** Does nothing without a DSN, or when called again. */
+export function startCrashReports(): void {
+  if (isStarted || !sentryDsn) return;
   initializeSentry({
-    dsn,
+    dsn: sentryDsn,
     release: `rumbu@${INSTALLED_VERSION}`,
     // The native SDKs attach an installation id, and their reports skip beforeSend.
     enableNative: false,
@@ -26,6 +33,7 @@ export function startCrashReports(dsn: string): void {
 }
 
 export function reportCrash(error: unknown): void {
+  startCrashReports();
   if (isStarted) captureException(error);
 }
 

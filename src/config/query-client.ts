@@ -1,11 +1,14 @@
 import { createQueryClient } from '@rumbu/contract/react/queries';
-import type { QueryFilters } from '@tanstack/react-query';
+import { notifyManager, type QueryFilters } from '@tanstack/react-query';
 
 const STALE_TIME_MS = 60_000;
 /** Paths under /app/ are public and the same for every user. */
 const USER_QUERIES: QueryFilters = {
   predicate: ({ queryKey }) => !String(queryKey[0]).startsWith('/app/'),
 };
+
+// The default scheduler is a timer, which holds each reply back for a frame.
+notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = createQueryClient(STALE_TIME_MS);
 

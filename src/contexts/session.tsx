@@ -1,6 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { CurrentUser } from '@rumbu/contract/api/auth';
-import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { clearServerData } from '@/config/query-client';
 import { useRequiredContext } from '@/hooks/use-required-context';
 import { useStoreValue } from '@/hooks/use-store-value';
@@ -32,8 +39,9 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
       deleteMemberData: () => deleteMemberData(device),
     }),
   );
-  const state = useStoreValue(manager.store);
-  const user = state.current?.user;
+  const { subscribe, getValue } = manager.store;
+  const isRestored = useSyncExternalStore(subscribe, () => getValue().isRestored);
+  const user = useSyncExternalStore(subscribe, () => getValue().current?.user);
 
   // A signed-in screen can render once more while the navigator removes it after a sign-out.
   const [latestUser, setLatestUser] = useState<CurrentUser | null>(null);
@@ -47,7 +55,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   const userId = user?.id;
   useEffect(() => (userId ? clearServerData : undefined), [userId]);
 
-  if (!state.isRestored) return null;
+  if (!isRestored) return null;
   return (
     <SessionContext value={manager}>
       <CurrentUserContext value={latestUser}>{children}</CurrentUserContext>
@@ -66,6 +74,12 @@ export function useSession(): Session {
     isBiometricsEnabled: Boolean(state.current?.deviceSecretHash),
     expiresAt: state.current?.expiresAt ?? null,
   };
+}
+
+/** One value of the session's state. The component renders again only when that value changes. */
+export function useSessionValue<Value>(selectValue: (state: SessionState) => Value): Value {
+  const { store } = useRequiredContext(SessionContext, 'SessionContext');
+  return useSyncExternalStore(store.subscribe, () => selectValue(store.getValue()));
 }
 
 /** The signed-in user as of the last online unlock. Only for screens behind the sign-in. */

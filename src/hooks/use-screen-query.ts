@@ -7,12 +7,16 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import type { PagedQuery } from '@rumbu/contract/react/queries';
+import { useIsScreenActive } from './use-is-screen-active';
 
 /** `useQuery` that spends no data while its screen is covered, and refetches stale data on return. */
-export function useScreenQuery<Data>(options: UseQueryOptions<Data>): UseQueryResult<Data> {
-  return useQuery({ ...options, subscribed: useIsFocused() });
+export function useScreenQuery<Data>({
+  enabled = true,
+  ...options
+}: UseQueryOptions<Data>): UseQueryResult<Data> {
+  // Not `subscribed`: the cache would drop a covered screen's data, and its form would unmount.
+  return useQuery({ ...options, enabled: useIsScreenActive() && enabled });
 }
 
 /** The paged form. The previous rows stay on screen while a new search or filter loads. */
@@ -22,6 +26,6 @@ export function usePagedScreenQuery<PageData>(
   return useInfiniteQuery({
     ...options,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: useIsScreenActive(),
   });
 }

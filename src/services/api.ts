@@ -1,14 +1,15 @@
 import { ApiError } from '@rumbu/contract';
-import { createApiClient, type ApiMiddleware } from '@rumbu/contract/client';
+import { createApiClient, type ApiClient, type ApiMiddleware } from '@rumbu/contract/client';
 import { createQueryFactory } from '@rumbu/contract/react/queries';
 import axios from 'axios';
 import { onlineStore } from './connectivity';
 
-const http = axios.create();
+let baseURL: string;
+let client: ApiClient | undefined;
 let sessionMiddleware: ApiMiddleware = (_endpoint, request, send) => send(request);
 
 export function setApiUrl(apiUrl: string): void {
-  http.defaults.baseURL = apiUrl;
+  baseURL = apiUrl;
 }
 
 /** Lets the session add the access token to requests and react to a 401. */
@@ -29,8 +30,12 @@ async function trackConnectivity(response: Promise<unknown>): Promise<unknown> {
   }
 }
 
-export const callApi = createApiClient(http, (endpoint, request, send) =>
-  sessionMiddleware(endpoint, request, (authorized) => trackConnectivity(send(authorized))),
-);
+export const callApi: ApiClient = (endpoint, ...callArguments) => {
+  // Created at the first request, so that Unlock is painted before axios is evaluated.
+  client ??= createApiClient(axios.create({ baseURL }), (endpoint, request, send) =>
+    sessionMiddleware(endpoint, request, (authorized) => trackConnectivity(send(authorized))),
+  );
+  return client(endpoint, ...callArguments);
+};
 
 export const createQuery = createQueryFactory(callApi);

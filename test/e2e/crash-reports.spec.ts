@@ -1,3 +1,4 @@
+import { enableCrashReports } from '../support/sentry-dsn';
 import { signIn, unlockApp } from './support/auth';
 import { crashTransactionsScreen } from './support/crash';
 import { test as baseTest, expect } from './support/fixtures';
@@ -19,14 +20,7 @@ async function captureEnvelopes(page, stack) {
     envelopes.push(route.request().postData());
     return route.fulfill({ json: {} });
   });
-  const metaTag = `<meta name="sentry-dsn" content="${stack.previewUrl.replace('//', '//key@')}/1">`;
-  await page.addInitScript((html) => {
-    document.addEventListener(
-      'readystatechange',
-      () => document.head.insertAdjacentHTML('beforeend', html),
-      { once: true },
-    );
-  }, metaTag);
+  await enableCrashReports(page);
   return envelopes;
 }
 

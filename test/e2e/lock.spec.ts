@@ -67,6 +67,21 @@ test('a launch reaches Home in three requests', async ({ page, stack }) => {
   expect(paths).toEqual(['/app/version', '/auth/unlock', '/home']);
 });
 
+test('Home mounts behind Unlock, hidden from screen readers', async ({ page, stack }) => {
+  await signIn(page, stack, await createMember(stack.dependencies));
+  await page.reload();
+  await page.getByRole('tablist', { includeHidden: true }).waitFor();
+  await expect(page.getByRole('heading')).toHaveText(['Unlock Rumbu']);
+});
+
+test('a linked screen does not take the typed PIN from Unlock', async ({ page, stack }) => {
+  await signIn(page, stack, await createMember(stack.dependencies));
+  await page.goto('/change-pin');
+  await getUnlockHeading(page).waitFor();
+  await page.keyboard.type(SAMPLE_PIN, { delay: 300 });
+  await expect(getUnlockHeading(page)).toBeHidden();
+});
+
 test('the keypad unlocks, and its delete key corrects a digit', async ({ page, stack }) => {
   await signIn(page, stack, await createMember(stack.dependencies));
   await page.reload();

@@ -1,10 +1,15 @@
-import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { NoticeHost } from '@/components/ui';
 import { invalidateServerData } from '@/config/query-client';
 import { useDevice } from '@/contexts/device';
 import { useSession } from '@/contexts/session';
+import { useIdleCallback } from '@/hooks/use-idle-callback';
 import { useIdleLock } from '@/hooks/use-idle-lock';
 import { recordUserActivity } from '@/utils/user-activity';
 import { UnlockScreen } from './unlock-screen';
@@ -20,9 +25,11 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   const device = useDevice();
   const { isLocked, lockReason, store } = useSession();
   const isCoveringScreen = isLocked && lockReason !== 'launch';
-  // Deferred, so that the first screen's request is sent before the navigators mount.
-  const isLaunching = useDeferredValue(lockReason === 'launch');
   useIdleLock();
+
+  // At launch, Unlock is painted first, and `children` mount behind it while the PIN is typed.
+  const [areChildrenMounted, setAreChildrenMounted] = useState(false);
+  useIdleCallback(() => startTransition(() => setAreChildrenMounted(true)));
 
   useEffect(() => {
     void device.hideFromAppSwitcher();
@@ -51,11 +58,9 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
         onStartShouldSetResponderCapture={recordTouch}
         style={[styles.fill, isLocked && styles.covered]}
       >
-        {/* Dialogs render in this host, under the cover. */}
-        <Portal.Host>{!isLaunching && children}</Portal.Host>
-        <NoticeHost />
+        {(areChildrenMounted || lockReason !== 'launch') && children}
       </View>
-      {(isLocked || isLaunching) && (
+      {isLocked && (
         <View style={StyleSheet.absoluteFill}>
           <UnlockScreen />
         </View>

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { CORNER, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
+import { useIsWaitNoticeable } from '@/hooks/use-is-wait-noticeable';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 
@@ -17,6 +18,7 @@ interface PinPadProps extends PropsWithChildren {
 export function PinPad({ isBusy, onComplete, children }: PinPadProps): ReactNode {
   const { tones, muted } = usePalette();
   const [digits, setDigits] = useState('');
+  const showsSpinner = useIsWaitNoticeable(isBusy);
 
   function updateDigits(text: string): void {
     if (isBusy) return;
@@ -29,7 +31,7 @@ export function PinPad({ isBusy, onComplete, children }: PinPadProps): ReactNode
   function renderDot(_item: unknown, index: number): ReactNode {
     const { color } = tones.primary;
     const colors =
-      index < digits.length
+      isBusy || index < digits.length
         ? { backgroundColor: color, borderColor: color }
         : { borderColor: muted };
     return <View key={index} style={[styles.dot, colors]} />;
@@ -53,8 +55,8 @@ export function PinPad({ isBusy, onComplete, children }: PinPadProps): ReactNode
   return (
     <View style={styles.pad}>
       <View style={styles.dots}>
-        {isBusy ? (
-          <ActivityIndicator aria-label="Checking" />
+        {showsSpinner ? (
+          <ActivityIndicator aria-label="Checking" color={tones.primary.color} />
         ) : (
           Array.from({ length: PIN_LENGTH }, renderDot)
         )}

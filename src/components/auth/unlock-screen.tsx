@@ -1,7 +1,7 @@
 import { MAX_PIN_FAILURES } from '@rumbu/contract/rules/sign-in';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
-import { Avatar, Banner, Button, Inline, Text } from '@/components/ui';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { Avatar, Banner, Button, DialogHost, Inline, Text } from '@/components/ui';
 import { useCurrentUser, useSession } from '@/contexts/session';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 import { useBiometricKind } from '@/hooks/use-biometric-kind';
@@ -67,15 +67,19 @@ export function UnlockScreen(): ReactNode {
         </Inline>
       </AuthScreen>
       {isDialogOpen && (
-        <SignOutDialog
-          message="Sign in again with your email and password. You can then choose a new PIN."
-          warning={
-            role === 'agent'
-              ? 'Signing in needs the internet. Unsent work stays on this phone until then.'
-              : undefined
-          }
-          onClose={() => setIsDialogOpen(false)}
-        />
+        <View style={StyleSheet.absoluteFill}>
+          <DialogHost>
+            <SignOutDialog
+              message="Sign in again with your email and password. You can then choose a new PIN."
+              warning={
+                role === 'agent'
+                  ? 'Signing in needs the internet. Unsent work stays on this phone until then.'
+                  : undefined
+              }
+              onClose={() => setIsDialogOpen(false)}
+            />
+          </DialogHost>
+        </View>
       )}
     </>
   );

@@ -1,9 +1,11 @@
-import Feather from '@expo/vector-icons/Feather';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
 import { queryClient } from '@/config/query-client';
 import { AppearanceProvider, usePalette } from '@/contexts/appearance';
 import { loadPreferences } from '@/services/preferences';
@@ -19,21 +21,22 @@ function WindowFrame({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-/** What surrounds every screen, signed in or not: providers, safe area, banners and notices. */
+/** What surrounds every screen, signed in or not: providers, safe area and the offline banner. */
 export function AppFrame({ children }: PropsWithChildren): ReactNode {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    // The app is usable without either, so a failure does not block it.
-    void Promise.allSettled([loadPreferences(), loadFonts(Feather.font)]).then(() =>
-      setIsReady(true),
-    );
+    // The app is usable with the default preferences, so a failure does not block it.
+    void Promise.allSettled([loadPreferences()]).then(() => setIsReady(true));
   }, []);
-  if (!isReady) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <AppearanceProvider>
-        <WindowFrame>{children}</WindowFrame>
-      </AppearanceProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        {isReady && (
+          <AppearanceProvider>
+            <WindowFrame>{children}</WindowFrame>
+          </AppearanceProvider>
+        )}
+      </SafeAreaProvider>
     </QueryClientProvider>
   );
 }

@@ -1,9 +1,11 @@
 import { ApiError, getErrorMessage } from '@rumbu/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { ErrorBanner, getErrorIcon, MessageView } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
+import { useIsScreenActive } from '@/hooks/use-is-screen-active';
+import { useIsWaitNoticeable } from '@/hooks/use-is-wait-noticeable';
 
 export interface QueryState<Data> {
   data: Data | undefined;
@@ -13,7 +15,12 @@ export interface QueryState<Data> {
 }
 
 export function LoadingView(): ReactNode {
-  return <ActivityIndicator aria-label="Loading" size={32} style={styles.spinner} />;
+  const showsSpinner = useIsWaitNoticeable(useIsScreenActive());
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.loading}>
+      {showsSpinner && <ActivityIndicator aria-hidden size={SPACE[8]} />}
+    </View>
+  );
 }
 
 /** The spinner, or the error with Retry, for a query that has no data yet. */
@@ -52,4 +59,4 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
   );
 }
 
-const styles = StyleSheet.create({ spinner: { padding: SPACE[8] } });
+const styles = StyleSheet.create({ loading: { height: 3 * SPACE[8], justifyContent: 'center' } });

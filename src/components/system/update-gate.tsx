@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Banner, type Action } from '@/components/ui';
 import { INSTALLED_VERSION, versionQuery } from '@/services/app-version';
@@ -13,7 +13,9 @@ function createStoreAction(storeUrl: string | null | undefined): Action | undefi
 
 /** Blocks an unsupported version and announces a newer one. A slow or failed check does neither. */
 export function UpdateGate({ children }: PropsWithChildren): ReactNode {
-  const { data: release, refetch, isFetching } = useQuery(versionQuery);
+  // The first screen is painted before the request is sent.
+  const enabled = useDeferredValue(true, false);
+  const { data: release, refetch, isFetching } = useQuery({ ...versionQuery, enabled });
   const [dismissedVersion, setDismissedVersion] = useState<string>();
   const status =
     release && INSTALLED_VERSION ? getUpdateStatus(INSTALLED_VERSION, release) : 'current';

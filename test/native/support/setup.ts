@@ -5,6 +5,11 @@ import '@testing-library/react-native/dont-cleanup-after-each';
 import { keychain, nativeModules } from './native-modules';
 
 Object.assign(globalThis.expo.modules, nativeModules);
+// React Native's runtime defines these, and its Jest preset does not.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback) => setTimeout(callback),
+  cancelIdleCallback: (handle) => clearTimeout(handle),
+});
 
 // These are created outside their factories, so their state outlives `jest.resetModules`.
 jest.doMock('@react-native-async-storage/async-storage', () => asyncStorageMock);
