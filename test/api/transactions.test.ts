@@ -1,4 +1,5 @@
 import { transactionsApi } from '@rumbu/contract/api/transactions';
+import { filterTransactions } from '@rumbu/contract/rules/transaction-search';
 import { expect } from 'vitest';
 import { createChild } from '../../dev/factories/children';
 import { postContribution } from '../../dev/factories/contributions';
@@ -81,6 +82,16 @@ test.for([
   const member = await createMemberWithHistory(stack);
   expect(await listAmounts(stack, member, { filter: 'all', search })).toEqual(expected);
 });
+
+test.for(['', 'volun', 'self contributions', 'N 10 000', 'verve ****1881', 'olaoluwas', '%'])(
+  'the app and the server find the same rows for "%s"',
+  async (search, { stack }) => {
+    const member = await createMemberWithHistory(stack);
+    const { items: loadedRows } = await listPage(stack, member, { filter: 'all' });
+    const { items: expectedRows } = await listPage(stack, member, { filter: 'all', search });
+    expect(filterTransactions(loadedRows, search)).toEqual(expectedRows);
+  },
+);
 
 test('a search finds a reference typed in lower case', async ({ stack }) => {
   const member = await createMemberWithHistory(stack);

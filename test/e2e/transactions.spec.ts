@@ -47,6 +47,33 @@ test('acceptance 5: searching for "voluntary" leaves only voluntary items', asyn
   await expect(getContributionRows(page)).toHaveText([/Voluntary contribution\+₦2,500\.00/]);
 });
 
+test('a search narrows the loaded rows before the server answers', async ({ page, stack }) => {
+  await openTransactions(page, stack, await createMemberWithFailedPayment(stack));
+  await expect(getContributionRows(page)).toHaveCount(3);
+  await page.route('**/transactions?*search=*', () => undefined);
+  await getSearchField(page).fill('4444');
+  await expect(getContributionRows(page)).toHaveText([/Mastercard •••• 4444/]);
+});
+
+test('a search finds what only the server can match', async ({ page, stack }) => {
+  await openTransactions(page, stack, await createMemberWithFailedPayment(stack));
+  await getSearchField(page).fill('10,150');
+  await expect(getContributionRows(page)).toHaveText([/₦10,000\.00/]);
+});
+
+test('the list keeps its rows while another tab covers it for long', async ({ page, stack }) => {
+  await page.clock.install();
+  await openTransactions(page, stack, await createFundedMember(stack));
+  await getContributionRows(page).waitFor();
+  for (const tabName of ['Home', 'More']) {
+    await openTab(page, tabName);
+    await page.clock.fastForward('04:00');
+  }
+  stack.network.isAirplaneMode = true;
+  await openTab(page, 'Transactions');
+  await expect(getContributionRows(page)).toHaveCount(1);
+});
+
 test('a search is sent once, after typing pauses', async ({ page, stack }) => {
   await page.clock.install();
   await openTransactions(page, stack, await createFundedMember(stack));

@@ -9,7 +9,13 @@ import { prefetchTransactions } from '@/services/transactions';
 
 const TABS: TabDefinition[] = [
   { name: 'home', label: 'Home', icon: 'home' },
-  { name: 'transactions', label: 'Transactions', icon: 'list', prefetchData: prefetchTransactions },
+  {
+    name: 'transactions',
+    label: 'Transactions',
+    icon: 'list',
+    isPreloaded: true,
+    prefetchData: prefetchTransactions,
+  },
   { name: 'plan', label: 'Plan', icon: 'bar-chart-2' },
   { name: 'more', label: 'More', icon: 'menu' },
 ];

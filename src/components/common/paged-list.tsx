@@ -10,17 +10,20 @@ interface PagedListProps<Item> extends Pick<
   'renderRow' | 'getGroupTitle' | 'header' | 'empty'
 > {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  /** Narrows the loaded items. The next page is not requested meanwhile. */
+  filterItems?: (items: Item[]) => Item[];
 }
 
 /** A `RowList` over a paged query, with its loading, error, refresh and next-page states. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
-  const { query, header, empty, ...listProps } = props;
+  const { query, filterItems, header, empty, ...listProps } = props;
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const canFetchNextPage = hasNextPage && !isFetching && !isFetchNextPageError && !filterItems;
   return (
     <RowList
       {...listProps}
-      items={items}
+      items={filterItems ? filterItems(items) : items}
       header={
         <>
           {header}
@@ -37,7 +40,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }
       onRefresh={query.refetch}
       onEndReached={() => {
-        if (hasNextPage && !isFetching && !isFetchNextPageError) void fetchNextPage();
+        if (canFetchNextPage) void fetchNextPage();
       }}
     />
   );

@@ -84,7 +84,8 @@ export function RowList<Item extends { id: string }>(props: RowListProps<Item>):
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       initialNumToRender={8}
-      windowSize={5}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       // A keyboard can then scroll a list whose rows are not controls.
       tabIndex={0}
       keyboardShouldPersistTaps="handled"

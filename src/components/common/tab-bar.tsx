@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GradientFill, Icon, Text, Touchable, type Action, type IconName } from '@/components/ui';
 import { CORNER, ELEVATION, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
+import { useSessionValue } from '@/contexts/session';
+import { useIdleCallback } from '@/hooks/use-idle-callback';
 import { useIsTablet } from '@/hooks/use-is-tablet';
 import { CountBadge } from './count-badge';
 
@@ -13,7 +15,9 @@ export interface TabDefinition {
   label: string;
   icon: IconName;
   badgeCount?: number;
-  /** Called when a finger lands on the tab, before its screen mounts. */
+  /** Mounts the screen when the unlocked app is first idle. It loads no data until it is opened. */
+  isPreloaded?: boolean;
+  /** Called when a finger lands on the tab, before its screen opens. */
   prefetchData?: () => void;
 }
 
@@ -52,6 +56,11 @@ export function TabBar({
   const isRail = useIsTablet();
   const itemStyle = [styles.item, !isRail && styles.barItem];
   const colors = { backgroundColor: palette.card, borderColor: palette.hairline };
+
+  const isUnlocked = useSessionValue(({ lockReason }) => lockReason === null);
+  useIdleCallback(() => {
+    for (const { name, isPreloaded } of tabs) if (isPreloaded) navigation.preload(name);
+  }, isUnlocked);
 
   const tabItems = tabs.map(({ name, label, icon, badgeCount = 0, prefetchData }) => {
     const isActive = state.routes[state.index]?.name === name;

@@ -2,8 +2,8 @@ import type { Transaction } from '@rumbu/contract/api/transactions';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { NoTransactions } from '@/components/transactions/no-transactions';
-import { openReceipt, TransactionRow } from '@/components/transactions/transaction-row';
-import { Card, Section, type Action } from '@/components/ui';
+import { TransactionsCard } from '@/components/transactions/transactions-card';
+import { Section, type Action } from '@/components/ui';
 
 const SEE_ALL_ACTION: Action = {
   label: 'See all',
@@ -18,16 +18,7 @@ export function RecentTransactions({ transactions }: { transactions: Transaction
       variant="section"
       action={isEmpty ? undefined : SEE_ALL_ACTION}
     >
-      <Card variant="rows">
-        {isEmpty && <NoTransactions />}
-        {transactions.map((transaction) => (
-          <TransactionRow
-            key={transaction.id}
-            transaction={transaction}
-            onPress={() => openReceipt(transaction.id)}
-          />
-        ))}
-      </Card>
+      <TransactionsCard transactions={transactions} empty={<NoTransactions />} />
     </Section>
   );
 }

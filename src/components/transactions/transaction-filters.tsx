@@ -1,11 +1,10 @@
 import { getAccountLabel } from '@rumbu/contract/api/accounts';
 import type { TransactionFilter } from '@rumbu/contract/api/transactions';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ChipGroup, SearchField, type Option } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import type { TransactionCriteriaState } from '@/hooks/use-transaction-criteria';
 import { accountsQuery } from '@/services/accounts';
-import { homeQuery } from '@/services/home';
 
 const FILTER_OPTIONS: Option<TransactionFilter>[] = [
   { value: 'contributions', label: 'Contributions' },
@@ -31,18 +30,24 @@ function AccountChips({ state }: { state: TransactionCriteriaState }): ReactNode
   );
 }
 
-export function TransactionFilters({ state }: { state: TransactionCriteriaState }): ReactNode {
-  const childCount = useScreenQuery(homeQuery).data?.children.count ?? 0;
+const FilterChips = memo(ChipGroup<TransactionFilter>);
+
+interface TransactionFiltersProps {
+  state: TransactionCriteriaState;
+  hasChildren: boolean;
+}
+
+export function TransactionFilters({ state, hasChildren }: TransactionFiltersProps): ReactNode {
   return (
     <>
-      {childCount > 0 && <AccountChips state={state} />}
+      {hasChildren && <AccountChips state={state} />}
       <SearchField
         label="Search transactions"
         placeholder="Type, amount, card or reference"
         value={state.searchText}
         onChange={state.setSearchText}
       />
-      <ChipGroup
+      <FilterChips
         label="Transaction type"
         options={FILTER_OPTIONS}
         value={state.criteria.filter}

@@ -1,4 +1,5 @@
 import type { Transaction } from '@rumbu/contract/api/transactions';
+import { filterTransactions } from '@rumbu/contract/rules/transaction-search';
 import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ListSelection } from '@/components/common/list-detail';
@@ -6,11 +7,13 @@ import { PagedList } from '@/components/common/paged-list';
 import { LoadingView } from '@/components/common/query-view';
 import { PendingPaymentsBanner } from '@/components/payments/pending-payments-banner';
 import { MessageView } from '@/components/ui';
-import { usePagedScreenQuery } from '@/hooks/use-screen-query';
+import { useIsWaitNoticeable } from '@/hooks/use-is-wait-noticeable';
+import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import {
   useTransactionCriteria,
   type TransactionCriteriaState,
 } from '@/hooks/use-transaction-criteria';
+import { homeQuery } from '@/services/home';
 import { createTransactionsQuery } from '@/services/transactions';
 import { formatDayTitle } from '@/utils/day-title';
 import { NoTransactions } from './no-transactions';
@@ -64,7 +67,10 @@ function getDayTitle(transaction: Transaction): string {
 export function TransactionList({ selectedId, onSelect }: ListSelection): ReactNode {
   const state = useTransactionCriteria();
   const query = usePagedScreenQuery(createTransactionsQuery(state.criteria));
-  const isOutdated = query.isPlaceholderData;
+  const { data: home } = useScreenQuery(homeQuery);
+  // Until the server answers, the loaded rows that match the typed text stay on screen.
+  const isAwaitingResult = state.isTyping || query.isPlaceholderData;
+  const isOutdated = useIsWaitNoticeable(query.isPlaceholderData);
   const renderRow = useCallback(
     (transaction: Transaction) => (
       <View style={isOutdated && styles.outdatedRow}>
@@ -80,13 +86,16 @@ export function TransactionList({ selectedId, onSelect }: ListSelection): ReactN
   return (
     <PagedList
       query={query}
+      filterItems={
+        isAwaitingResult ? (items) => filterTransactions(items, state.searchText) : undefined
+      }
       header={
         <>
-          <TransactionFilters state={state} />
-          <PendingPaymentsBanner />
+          <TransactionFilters state={state} hasChildren={Boolean(home?.children.count)} />
+          {Boolean(home?.pendingPaymentCount) && <PendingPaymentsBanner />}
         </>
       }
-      empty={isOutdated ? <LoadingView /> : <EmptyResult state={state} />}
+      empty={isAwaitingResult ? <LoadingView /> : <EmptyResult state={state} />}
       getGroupTitle={getDayTitle}
       renderRow={renderRow}
     />
@@ -94,6 +103,5 @@ export function TransactionList({ selectedId, onSelect }: ListSelection): ReactN
 }
 
 const styles = StyleSheet.create({
-  // The rows of the previous criteria stay on screen while the new ones load.
   outdatedRow: { opacity: 0.4 },
 });
