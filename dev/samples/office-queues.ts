@@ -1,16 +1,24 @@
 import { childrenApi, type Child } from '@rumbu/contract/api/children';
 import { closureApi } from '@rumbu/contract/api/closure';
+import { transfersApi } from '@rumbu/contract/api/transfers';
+import { staffTransfersApi } from '@rumbu/contract/staff/transfers';
+import { staffWithdrawalsApi } from '@rumbu/contract/staff/withdrawals';
 import { sql } from 'kysely';
 import { runInTransaction } from '../../server/src/dependencies';
 import { runDueDailyReport } from '../../server/src/finance/daily-reports';
 import { reverseOrRecordShortfall } from '../../server/src/ledger/shortfalls';
 import { queueMail } from '../../server/src/mail/queue';
 import { createChild, getBirthDateForAge } from '../factories/children';
-import { createClient } from '../factories/clients';
+import { createClient, createClientByEmail } from '../factories/clients';
 import { postContribution } from '../factories/contributions';
 import { linkMemberToEmployer } from '../factories/employers';
 import { createMember, type SampleMember } from '../factories/users';
-import { createEligibleMember, createPensioner, submitWithdrawal } from '../factories/withdrawals';
+import {
+  approveAndIssue,
+  createEligibleMember,
+  createPensioner,
+  submitWithdrawal,
+} from '../factories/withdrawals';
 import type { Sample, SeedContext } from '../seed';
 
 const CLOSING_MEMBER = { email: 'closing@example.com', fullName: 'Dayo Akande' };
@@ -87,6 +95,42 @@ async function submitEmployeeWithdrawal({ stack, pfaIds: [pfaId] }: SeedContext)
   await submitWithdrawal(createClient(stack, member), '45000');
 }
 
+/** The second administrator issues it, so the first can record the bank's answer. */
+async function issueWithdrawal({ stack, pfaIds: [pfaId] }: SeedContext): Promise<void> {
+  const member = await createPensioner(stack, '960000', {
+    email: 'samuel.ojo@example.com',
+    fullName: 'Samuel Ojo',
+    pfaId,
+  });
+  const { id } = await submitWithdrawal(createClient(stack, member), '75000');
+  await approveAndIssue(await createClientByEmail(stack, 'admin2@example.com'), id);
+}
+
+/** Must run after every step that issues a payment file, which would include this withdrawal. */
+async function approveWithdrawal({ stack, pfaIds: [pfaId] }: SeedContext): Promise<void> {
+  const member = await createPensioner(stack, '1400000', {
+    email: 'victoria.etim@example.com',
+    fullName: 'Victoria Etim',
+    pfaId,
+  });
+  const { id: withdrawalId } = await submitWithdrawal(createClient(stack, member), '120000');
+  const callAsAdministrator = await createClientByEmail(stack, 'admin@example.com');
+  await callAsAdministrator(staffWithdrawalsApi.approveWithdrawal, { params: { withdrawalId } });
+}
+
+async function approveTransfer({ stack, pfaIds: [pfaId, toPfaId] }: SeedContext): Promise<void> {
+  const member = await createEligibleMember(stack, '310000', {
+    email: 'ifeanyi.obi@example.com',
+    fullName: 'Ifeanyi Obi',
+    pfaId,
+  });
+  const { id: transferId } = await createClient(stack, member)(transfersApi.requestTransfer, {
+    body: { toPfaId, reason: 'My cooperative saves with them.' },
+  });
+  const callAsAdministrator = await createClientByEmail(stack, 'admin@example.com');
+  await callAsAdministrator(staffTransfersApi.approveTransfer, { params: { transferId } });
+}
+
 async function createFailedMailJob({ stack: { dependencies } }: SeedContext): Promise<void> {
   await queueMail(dependencies, {
     to: CLOSING_MEMBER.email,
@@ -109,6 +153,9 @@ export const sample: Sample = {
     addStep(5, () => recordShortfall(context));
     addStep(3, () => requestClosure(context));
     addStep(2, () => submitEmployeeWithdrawal(context));
+    addStep(2, () => issueWithdrawal(context));
+    addStep(1, () => approveWithdrawal(context));
+    addStep(1, () => approveTransfer(context));
     addStep(0, () => createFailedMailJob(context));
     for (let daysAgo = 0; daysAgo < DAILY_REPORT_COUNT; daysAgo++) {
       addStep(daysAgo, () => runDueDailyReport(stack.dependencies));
