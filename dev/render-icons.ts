@@ -4,6 +4,7 @@ import { LIGHT_PALETTE, MARK_PATH } from '@rumbu/contract/design';
 import { CHROMIUM_LAUNCH_OPTIONS } from '../test/support/chromium';
 
 const [startColor, endColor] = LIGHT_PALETTE.buttonGradient;
+const ROUNDED_BACKGROUND = '<rect width="100" height="100" rx="28" fill="url(#fill)"/>';
 const ICONS = [
   {
     name: 'icon',
@@ -13,12 +14,8 @@ const ICONS = [
   },
   // Android crops an adaptive icon to its central two thirds.
   { name: 'adaptive-icon', size: 1024, markScale: 1.05, background: '' },
-  {
-    name: 'splash-icon',
-    size: 384,
-    markScale: 1.6,
-    background: '<rect width="100" height="100" rx="28" fill="url(#fill)"/>',
-  },
+  { name: 'splash-icon', size: 384, markScale: 1.6, background: ROUNDED_BACKGROUND },
+  { name: 'favicon', size: 32, markScale: 1.8, background: ROUNDED_BACKGROUND },
 ];
 
 const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);

@@ -5,7 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
     <meta name="robots" content="noindex" />
-    <link rel="icon" href="../assets/splash-icon.png" />
+    <link rel="icon" href="../assets/favicon.png" />
     <title>Rumbu back office</title>
   </head>
   <body>

@@ -71,7 +71,7 @@ function StatusCard({ remittance }: { remittance: Remittance }): ReactNode {
 function RemittanceDetails({ remittance }: { remittance: Remittance }): ReactNode {
   const { id: remittanceId, state, rejectReason } = remittance;
   const rowsQuery = createPagedQuery([remittancesApi.listRows.path, remittanceId], (cursor) =>
-    callApi(remittancesApi.listRows, { params: { remittanceId }, query: { cursor, limit: 100 } }),
+    callApi(remittancesApi.listRows, { params: { remittanceId }, query: { cursor } }),
   );
   return (
     <>

@@ -3,11 +3,12 @@ import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query
 import type { ReactNode } from 'react';
 import { ChevronRight } from 'react-feather';
 import { Link } from 'react-router';
+import { invalidateServerData } from '../api';
 import { ErrorBanner, IconDisc, Page, TwoLine } from '../kit';
 import type { NavigationEntry } from './section';
 import { listNavigationEntries, useSections } from './sections';
 import { useStaffUser } from './session';
-import { createWaitingCountQuery, refreshWaitingCounts } from './waiting-counts';
+import { createWaitingCountQuery } from './waiting-counts';
 
 function Tile({ entry }: { entry: NavigationEntry }): ReactNode {
   const { data: waitingCount } = useQuery(createWaitingCountQuery(entry));
@@ -55,7 +56,7 @@ export function OverviewPage(): ReactNode {
     <Page title="Overview">
       <ErrorBanner
         error={counts.find((count) => count.isError)?.error}
-        onRetry={refreshWaitingCounts}
+        onRetry={invalidateServerData}
       />
       <div className="headline-card">
         <p>Waiting for you</p>

@@ -7,12 +7,12 @@ import type { Section } from './section';
 import { listNavigationEntries } from './sections';
 import { sessionQuery, StaffUserContext, useStaffUser } from './session';
 import { Sidebar } from './sidebar';
-import { refreshWaitingCounts } from './waiting-counts';
+import { useWaitingCountRefresh } from './waiting-counts';
 
-function SignedInLayout({ sections }: { sections: Section[] }): ReactNode {
-  const { role } = useStaffUser();
+function MainRegion({ sections }: { sections: Section[] }): ReactNode {
   const { pathname } = useLocation();
   const mainRef = useRef<HTMLElement>(null);
+  useWaitingCountRefresh(pathname);
 
   useEffect(() => {
     window.scrollTo(0, 0);
@@ -20,18 +20,24 @@ function SignedInLayout({ sections }: { sections: Section[] }): ReactNode {
     if (!mainRef.current?.contains(document.activeElement)) {
       mainRef.current?.focus({ preventScroll: true });
     }
-    refreshWaitingCounts();
   }, [pathname]);
 
+  return (
+    <main id="main" ref={mainRef} tabIndex={-1} className="main">
+      <Outlet context={sections} />
+    </main>
+  );
+}
+
+function SignedInLayout({ sections }: { sections: Section[] }): ReactNode {
+  const { role } = useStaffUser();
   return (
     <div className="shell">
       <a href="#main" className="skip-link">
         Skip to content
       </a>
       <Sidebar entries={listNavigationEntries(sections, role)} />
-      <main id="main" ref={mainRef} tabIndex={-1} className="main">
-        <Outlet context={sections} />
-      </main>
+      <MainRegion sections={sections} />
     </div>
   );
 }

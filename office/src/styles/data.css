@@ -6,7 +6,7 @@
 
 .table {
   width: 100%;
-  border-collapse: collapse;
+  border-spacing: 0;
   font-size: var(--font-control);
   font-variant-numeric: tabular-nums;
 }
