@@ -1,16 +1,10 @@
-import {
-  startTransition,
-  useEffect,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { invalidateServerData } from '@/config/query-client';
 import { useDevice } from '@/contexts/device';
 import { useSession } from '@/contexts/session';
-import { useIdleCallback } from '@/hooks/use-idle-callback';
 import { useIdleLock } from '@/hooks/use-idle-lock';
+import { useIsPainted } from '@/hooks/use-is-painted';
 import { recordUserActivity } from '@/utils/user-activity';
 import { UnlockScreen } from './unlock-screen';
 
@@ -28,8 +22,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   useIdleLock();
 
   // At launch, Unlock is painted first, and `children` mount behind it while the PIN is typed.
-  const [areChildrenMounted, setAreChildrenMounted] = useState(false);
-  useIdleCallback(() => startTransition(() => setAreChildrenMounted(true)));
+  const areChildrenMounted = useIsPainted() || lockReason !== 'launch';
 
   useEffect(() => {
     void device.hideFromAppSwitcher();
@@ -58,7 +51,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
         onStartShouldSetResponderCapture={recordTouch}
         style={[styles.fill, isLocked && styles.covered]}
       >
-        {(areChildrenMounted || lockReason !== 'launch') && children}
+        {areChildrenMounted && children}
       </View>
       {isLocked && (
         <View style={StyleSheet.absoluteFill}>

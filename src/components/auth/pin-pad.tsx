@@ -1,8 +1,7 @@
 import { PIN_LENGTH } from '@rumbu/contract/rules/sign-in';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Spinner, Text, Touchable } from '@/components/ui';
 import { CORNER, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { useIsWaitNoticeable } from '@/hooks/use-is-wait-noticeable';
@@ -56,7 +55,7 @@ export function PinPad({ isBusy, onComplete, children }: PinPadProps): ReactNode
     <View style={styles.pad}>
       <View style={styles.dots}>
         {showsSpinner ? (
-          <ActivityIndicator aria-label="Checking" color={tones.primary.color} />
+          <Spinner label="Checking" />
         ) : (
           Array.from({ length: PIN_LENGTH }, renderDot)
         )}

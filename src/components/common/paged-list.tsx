@@ -2,6 +2,7 @@ import type { Page } from '@rumbu/contract';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useMemo, type ReactNode } from 'react';
 import { ErrorBanner } from '@/components/ui';
+import { useIsWaitNoticeable } from '@/hooks/use-is-wait-noticeable';
 import { LoadingView, QueryFallback, RefreshErrorBanner } from './query-view';
 import { RowList, type RowListProps } from './row-list';
 
@@ -19,11 +20,13 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { query, filterItems, header, empty, ...listProps } = props;
   const { data, hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const isOutdated = useIsWaitNoticeable(query.isPlaceholderData);
   const canFetchNextPage = hasNextPage && !isFetching && !isFetchNextPageError && !filterItems;
   return (
     <RowList
       {...listProps}
       items={filterItems ? filterItems(items) : items}
+      isOutdated={isOutdated}
       header={
         <>
           {header}

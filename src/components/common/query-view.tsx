@@ -1,8 +1,7 @@
 import { ApiError, getErrorMessage } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { ErrorBanner, getErrorIcon, MessageView } from '@/components/ui';
+import { ErrorBanner, getErrorIcon, MessageView, Spinner } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
 import { useIsScreenActive } from '@/hooks/use-is-screen-active';
 import { useIsWaitNoticeable } from '@/hooks/use-is-wait-noticeable';
@@ -18,7 +17,7 @@ export function LoadingView(): ReactNode {
   const showsSpinner = useIsWaitNoticeable(useIsScreenActive());
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.loading}>
-      {showsSpinner && <ActivityIndicator aria-hidden size={SPACE[8]} />}
+      {showsSpinner && <Spinner size={SPACE[8]} />}
     </View>
   );
 }

@@ -11,6 +11,8 @@ export interface RowListProps<Item> {
   renderRow: (item: Item) => ReactNode;
   /** Neighbouring items with the same title share one card under that title. */
   getGroupTitle?: (item: Item) => string;
+  /** Dims the rows, while their replacements load. */
+  isOutdated?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
   empty: ReactNode;
@@ -18,7 +20,10 @@ export interface RowListProps<Item> {
   onEndReached?: () => void;
 }
 
-interface RowCellProps<Item> extends Pick<RowListProps<Item>, 'renderRow' | 'getGroupTitle'> {
+interface RowCellProps<Item> extends Pick<
+  RowListProps<Item>,
+  'renderRow' | 'getGroupTitle' | 'isOutdated'
+> {
   item: Item;
   previousItem?: Item;
   nextItem?: Item;
@@ -44,6 +49,7 @@ function RowCell<Item>(props: RowCellProps<Item>): ReactNode {
           styles.row,
           isFirst && styles.firstRow,
           isOutsideGroup(nextItem) && styles.lastRow,
+          props.isOutdated && styles.outdatedRow,
         ]}
       >
         {renderRow(item)}
@@ -68,6 +74,7 @@ export function RowList<Item extends { id: string }>(props: RowListProps<Item>):
         nextItem={items[index + 1]}
         renderRow={renderRow}
         getGroupTitle={getGroupTitle}
+        isOutdated={props.isOutdated}
       />
     );
   }
@@ -99,6 +106,7 @@ const styles = StyleSheet.create({
   header: { gap: SPACE[3] },
   groupTitle: { paddingTop: SPACE[3], paddingLeft: SPACE[1] },
   row: { borderWidth: StyleSheet.hairlineWidth, borderBottomWidth: 0, overflow: 'hidden' },
+  outdatedRow: { opacity: 0.4 },
   firstRow: {
     marginTop: SPACE[2],
     borderTopLeftRadius: CORNER.card,

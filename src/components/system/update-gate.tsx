@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useDeferredValue, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Banner, type Action } from '@/components/ui';
+import { useIsPainted } from '@/hooks/use-is-painted';
 import { INSTALLED_VERSION, versionQuery } from '@/services/app-version';
 import { openExternalLink } from '@/utils/open-link';
 import { getUpdateStatus } from '@/utils/version';
@@ -14,7 +15,7 @@ function createStoreAction(storeUrl: string | null | undefined): Action | undefi
 /** Blocks an unsupported version and announces a newer one. A slow or failed check does neither. */
 export function UpdateGate({ children }: PropsWithChildren): ReactNode {
   // The first screen is painted before the request is sent.
-  const enabled = useDeferredValue(true, false);
+  const enabled = useIsPainted();
   const { data: release, refetch, isFetching } = useQuery({ ...versionQuery, enabled });
   const [dismissedVersion, setDismissedVersion] = useState<string>();
   const status =

@@ -1,13 +1,11 @@
 import type { Transaction } from '@rumbu/contract/api/transactions';
 import { filterTransactions } from '@rumbu/contract/rules/transaction-search';
-import { memo, useCallback, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, type ReactNode } from 'react';
 import type { ListSelection } from '@/components/common/list-detail';
 import { PagedList } from '@/components/common/paged-list';
 import { LoadingView } from '@/components/common/query-view';
 import { PendingPaymentsBanner } from '@/components/payments/pending-payments-banner';
 import { MessageView } from '@/components/ui';
-import { useIsWaitNoticeable } from '@/hooks/use-is-wait-noticeable';
 import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import {
   useTransactionCriteria,
@@ -43,23 +41,6 @@ function EmptyResult({ state }: { state: TransactionCriteriaState }): ReactNode 
   );
 }
 
-interface SelectableRowProps extends Pick<ListSelection, 'onSelect'> {
-  transaction: Transaction;
-  isSelected: boolean;
-}
-
-const SelectableRow = memo(function SelectableRow(props: SelectableRowProps): ReactNode {
-  const { transaction, isSelected, onSelect } = props;
-  return (
-    <TransactionRow
-      transaction={transaction}
-      timestamp="time"
-      isSelected={isSelected}
-      onPress={() => onSelect(transaction.id)}
-    />
-  );
-});
-
 function getDayTitle(transaction: Transaction): string {
   return formatDayTitle(transaction.createdAt);
 }
@@ -70,18 +51,16 @@ export function TransactionList({ selectedId, onSelect }: ListSelection): ReactN
   const { data: home } = useScreenQuery(homeQuery);
   // Until the server answers, the loaded rows that match the typed text stay on screen.
   const isAwaitingResult = state.isTyping || query.isPlaceholderData;
-  const isOutdated = useIsWaitNoticeable(query.isPlaceholderData);
   const renderRow = useCallback(
     (transaction: Transaction) => (
-      <View style={isOutdated && styles.outdatedRow}>
-        <SelectableRow
-          transaction={transaction}
-          isSelected={transaction.id === selectedId}
-          onSelect={onSelect}
-        />
-      </View>
+      <TransactionRow
+        transaction={transaction}
+        timestamp="time"
+        isSelected={transaction.id === selectedId}
+        onPress={() => onSelect(transaction.id)}
+      />
     ),
-    [isOutdated, selectedId, onSelect],
+    [selectedId, onSelect],
   );
   return (
     <PagedList
@@ -101,7 +80,3 @@ export function TransactionList({ selectedId, onSelect }: ListSelection): ReactN
     />
   );
 }
-
-const styles = StyleSheet.create({
-  outdatedRow: { opacity: 0.4 },
-});

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { CORNER, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 import { GradientFill } from './gradient-fill';
 import { Icon, type IconName } from './icon';
+import { Spinner } from './spinner';
 import { Text, useToneColor, type TextTone } from './text';
 import { Touchable } from './touchable';
 
@@ -57,7 +57,7 @@ export function Button(props: ButtonProps): ReactNode {
         />
       )}
       {isBusy ? (
-        <ActivityIndicator aria-hidden size={20} color={labelColor} />
+        <Spinner size={20} tone={labelTone} />
       ) : (
         <>
           {icon && <Icon name={icon} size={18} tone={labelTone} />}

@@ -32,6 +32,7 @@ export { Row, type RowProps } from './row';
 export { SearchField } from './search-field';
 export { Section } from './section';
 export { SelectField } from './select-field';
+export { Spinner } from './spinner';
 export { StatusLabel, type StatusLabelProps } from './status-label';
 export { SwitchRow } from './switch-row';
 export { useToneColor, Text, type TextTone, type TextProps } from './text';
