@@ -45,12 +45,14 @@ export async function listChildren(dependencies: Dependencies, parentId: string)
     .selectAll()
     .where('childId', 'in', childIds)
     .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
   const handovers = await db
     .selectFrom('childHandovers')
     .selectAll()
     .where('childId', 'in', childIds)
     .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
 
   return rows.map(({ childId, fullName, dateOfBirth, hasTransactions, ...account }) => {

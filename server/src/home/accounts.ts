@@ -15,5 +15,6 @@ export function listOpenAccounts(
     .where('ownerUserId', '=', memberId)
     .where('closedAt', 'is', null)
     .orderBy('children.createdAt', (order) => order.asc().nullsFirst())
+    .orderBy('children.id')
     .execute();
 }

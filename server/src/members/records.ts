@@ -31,6 +31,7 @@ export async function getMemberRecord(db: Database, member: User): Promise<Membe
     .select(['children.fullName as childName', 'children.dateOfBirth as childDateOfBirth'])
     .where('ownerUserId', '=', member.id)
     .orderBy('children.createdAt', (order) => order.asc().nullsFirst())
+    .orderBy('children.id')
     .execute();
   return {
     ...toMemberSummary(member),

@@ -59,6 +59,7 @@ export async function listCards(db: Database, memberId: string): Promise<SavedCa
     .where('userId', '=', memberId)
     .where('removedAt', 'is', null)
     .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
     .execute();
   return cards.map((card) => ({ ...card, createdAt: card.createdAt.toISOString() }));
 }

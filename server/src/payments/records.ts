@@ -88,6 +88,7 @@ export function listPendingPayments(db: Database, memberId: string): Promise<Pay
     .where('userId', '=', memberId)
     .where(IS_PAYMENT_PENDING)
     .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
     .limit(MAX_LISTED_PAYMENTS)
     .execute();
 }

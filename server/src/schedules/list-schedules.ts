@@ -30,6 +30,7 @@ export async function listSchedules(db: Database, memberId: string): Promise<Sch
     .orderBy('schedules.state')
     .orderBy('schedules.nextRunDate')
     .orderBy('schedules.createdAt')
+    .orderBy('schedules.id')
     .execute();
   return rows.map((row) => ({
     ...row,
