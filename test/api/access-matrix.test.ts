@@ -4,6 +4,7 @@ import { profileApi } from '@rumbu/contract/api/profile';
 import { staffUsersApi } from '@rumbu/contract/staff/users';
 import { validate as isUuid } from 'uuid';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { getTestTime } from '../support/api-test';
 import { OWNED_VALUE_NAMES } from '../support/routes/owned-values';
 import { createOwner } from '../support/routes/owner';
 import { createAccessToken, createParty, type Party } from '../support/routes/party';
@@ -41,7 +42,7 @@ const REFUSALS = {
   403: { error: { code: 'forbidden', message: 'Your account is not allowed to do that.' } },
 };
 
-const startTime = new Date();
+const startTime = getTestTime();
 let stack: TestStack;
 let owner: Awaited<ReturnType<typeof createOwner>>;
 let callers: Awaited<ReturnType<typeof createCallers>>;
@@ -110,6 +111,7 @@ afterAll(() => stack.stop());
 
 describe.for(routeCases.map((routeCase) => [routeCase.title, routeCase] as const))(
   '%s',
+  { shuffle: false },
   ([, routeCase]) => {
     const { endpoint, role, fields } = routeCase;
     // The caller's party is unrelated to the owner. Its valid request is sent last, as the control

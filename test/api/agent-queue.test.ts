@@ -200,6 +200,7 @@ test('a reassigned member is dropped from the offline cache', async ({ stack }) 
   const { workspace, openWorkspace, reassignMember } = await createQueueScenario(stack);
   await workspace.members.markAllMembers();
   await reassignMember();
+  stack.clock.advanceBy({ minutes: 1 });
   const { members, refreshStaleData } = await openWorkspace();
   expect(members.store.getValue()).toHaveLength(1);
   await refreshStaleData();

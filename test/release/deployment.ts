@@ -51,6 +51,8 @@ export async function writeEnvironmentFile(directory: string, settings: Record<s
 
 /** Runs `npm start` on an empty database, with the mail server and the scanner of `stack`. */
 export async function startDeployment(directory: string, stack: TestStack) {
+  // The server's process reads the system's time.
+  stack.clock.setTime(new Date());
   const database = await createScratchDatabase();
   onTestFinished(database.drop);
   const port = String(await findFreePort());

@@ -69,6 +69,8 @@ export async function signInToApp(stack: TestStack, app, user: { email: string }
 }
 
 export async function createSignedInDevice(stack: TestStack, role: 'member' | 'agent') {
+  // The app compares the session's expiry with the system's time.
+  stack.clock.setTime(new Date());
   const user = await createSampleUser(stack.dependencies, role);
   const device = createSessionDevice(stack);
   const app = await device.launchApp();
