@@ -8,6 +8,7 @@ import { createMember, createSampleUser } from '../../dev/factories/users';
 import { runInTransaction } from '../../server/src/dependencies';
 import { getAccount } from '../../server/src/ledger/accounts';
 import { reverseTransaction } from '../../server/src/ledger/reversals';
+import { listClosureBlockers } from '../../server/src/profile/closure-blockers';
 import { test } from '../support/api-test';
 import { collectOutcomes } from '../support/kyc';
 
@@ -40,7 +41,7 @@ async function createAdultChild(stack, recipientOptions = {}) {
         callOffice(staffChildrenApi.rejectHandover, { ...request, body: { reason } }),
     };
   }
-  return { child, recipient, getChild, requestHandover };
+  return { parent, child, recipient, getChild, requestHandover };
 }
 
 test('a handover keeps the value, the balance and the growth', async ({ stack }) => {
@@ -124,5 +125,14 @@ test.for([{ kycStatus: 'pending' }, { dateOfBirth: '1990-05-14' }])(
   async (recipientOptions, { stack }) => {
     const { requestHandover } = await createAdultChild(stack, recipientOptions);
     await expect(requestHandover()).rejects.toMatchObject({ code: 'recipient_not_found' });
+  },
+);
+
+test.for(['parent', 'recipient'])(
+  "an open handover blocks the %s's closure",
+  async (party, { stack }) => {
+    const scenario = await createAdultChild(stack);
+    await scenario.requestHandover();
+    expect(await listClosureBlockers(stack.db, scenario[party].id)).toContain('handover');
   },
 );
