@@ -92,6 +92,7 @@ export async function seedDatabase(stack: Stack): Promise<void> {
   clock.setTime(new Date());
   await dependencies.db.updateTable('sessions').set({ endedAt: clock.now() }).execute();
   await queueNotificationEmails(dependencies);
-  await runOnce({ ...createRunnerOptions(dependencies), concurrency: 5 });
+  // The scanner refuses a fourth concurrent scan, which would leave that document pending.
+  await runOnce({ ...createRunnerOptions(dependencies), concurrency: 3 });
   stack.mail.messages.length = 0;
 }

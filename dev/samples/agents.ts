@@ -7,7 +7,7 @@ import type { Sample, SeedContext } from '../seed';
 import type { Stack } from '../stack';
 
 const FIRST_AGENT = { email: 'agent@example.com', fullName: 'Musa Danjuma' };
-const SECOND_AGENT = { email: 'agent2@example.com', fullName: 'Ngozi Eze' };
+const SECOND_AGENT = { email: 'agent2@example.com', fullName: 'Nkechi Umeh' };
 const ENROLLED_MEMBER = { email: 'enrolled@example.com', fullName: 'Hauwa Garba' };
 const REASSIGNED_MEMBER = { email: 'sani.bako@example.com', fullName: 'Sani Bako' };
 const UNMATCHED_DAYS = 7;

@@ -19,7 +19,7 @@ const RETIRING = {
   fullName: 'Yakubu Garba',
   dateOfBirth: '1967-08-21',
 };
-const ELIGIBLE = { email: 'withdraw@example.com', fullName: 'Tunde Bakare' };
+const ELIGIBLE = { email: 'withdraw@example.com', fullName: 'Segun Alabi' };
 const INELIGIBLE = { email: 'ineligible@example.com', fullName: 'Blessing Udo' };
 const TRANSFERRING = { email: 'transfer@example.com', fullName: 'Halima Lawal' };
 
