@@ -77,3 +77,29 @@ test("an administrator's page is not found for an employer", async ({ officePage
   await officePage.goto('/office/members');
   await expect(officePage.getByRole('heading', { name: 'Page not found' })).toBeVisible();
 });
+
+test('opening a queue updates its waiting count', async ({ officePage, stack }) => {
+  await signInAsAdministrator(officePage, stack);
+  await expect(officePage.getByText('You are all caught up')).toBeVisible();
+  await createMember(stack.dependencies, { kycStatus: 'pending' });
+  await openOfficePage(officePage, 'KYC');
+  await expect(officePage.getByRole('link', { name: /^KYC ?1 waiting$/ })).toBeVisible();
+});
+
+test("a new installation's overview leads through adding a bank and a priced PFA", async ({
+  officePage,
+  stack,
+}) => {
+  await signInAsAdministrator(officePage, stack);
+  await officePage.getByRole('link', { name: 'Set them up' }).click();
+  await officePage.getByRole('button', { name: 'Add bank' }).click();
+  await submitDialog(officePage, 'Add', { Name: 'Confluence Bank', 'Bank code': '902' });
+  await officePage.getByRole('button', { name: 'Add PFA' }).click();
+  await submitDialog(officePage, 'Add', { Name: 'Harmattan Pensions' });
+  await officePage.getByRole('link', { name: 'Publish one' }).click();
+  await officePage.getByRole('button', { name: 'Publish price' }).click();
+  await submitDialog(officePage, 'Publish', { 'Price of one unit (₦)': '2.5' });
+  await openOfficePage(officePage, 'Overview');
+  await expect(officePage.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  await expect(officePage.getByText('Members cannot open a pension yet')).toBeHidden();
+});

@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { MAX_SPREADSHEET_BYTES } from '@rumbu/contract/staff/spreadsheets';
+import { sql } from 'kysely';
 import { createMember, createSampleUser } from '../../dev/factories/users';
 import { setUpEmployer, toCsv, toPayroll } from '../support/employers';
+import type { TestStack } from '../support/stack';
 import { signIn, unlockApp } from './support/auth';
 import { expect, test } from './support/fixtures';
 import {
@@ -22,6 +24,14 @@ function chooseFile(page: Page, buffer: Buffer) {
 async function openNewRemittance(page: Page) {
   await openOfficePage(page, 'Remittances');
   await page.getByRole('link', { name: 'New remittance' }).click();
+}
+
+/** The server receives a file, but cannot answer until `callback` has resolved. */
+function runWithRemittancesLocked(stack: TestStack, callback: () => Promise<void>) {
+  return stack.db.transaction().execute(async (transaction) => {
+    await sql`lock table remittances`.execute(transaction);
+    await callback();
+  });
 }
 
 async function openAppRoute(page: Page, path: string) {
@@ -121,6 +131,39 @@ test('a file that was already sent for the month is recognised', async ({ office
   const { reference } = await submitFile(file, await officePage.getByLabel('Month').inputValue());
   await chooseFile(officePage, file);
   await expect(officePage.getByText(`Remittance ${reference} has the same people`)).toBeVisible();
+});
+
+test('a check in progress gives its number of lines', async ({ officePage, stack }) => {
+  const { user, createLinkedMember } = await setUpEmployer(stack);
+  const file = toPayroll(await createLinkedMember());
+  await signInToOffice(officePage, stack, user);
+  await openNewRemittance(officePage);
+  await runWithRemittancesLocked(stack, async () => {
+    await chooseFile(officePage, file);
+    await expect(officePage.getByRole('progressbar', { name: 'Checking 2 lines' })).toBeVisible();
+  });
+});
+
+test('a submission in progress gives its number of rows', async ({ officePage, stack }) => {
+  const { user, createLinkedMember } = await setUpEmployer(stack);
+  const file = toPayroll(await createLinkedMember());
+  const submitButton = officePage.getByRole('button', { name: 'Submit remittance' });
+  await signInToOffice(officePage, stack, user);
+  await openNewRemittance(officePage);
+  await chooseFile(officePage, file);
+  await submitButton.waitFor();
+  await runWithRemittancesLocked(stack, async () => {
+    await submitButton.click();
+    await expect(
+      officePage.getByRole('progressbar', { name: 'Saving 1 contribution' }),
+    ).toBeVisible();
+  });
+});
+
+test("a new employer's overview leads to the staff upload", async ({ officePage, stack }) => {
+  await signInToOffice(officePage, stack, (await setUpEmployer(stack)).user);
+  await officePage.getByRole('link', { name: 'Enrol your staff' }).click();
+  await expect(officePage.getByRole('heading', { name: 'Upload staff list' })).toBeVisible();
 });
 
 test('a file over 5 MB is refused with the limit', async ({ officePage, stack }) => {

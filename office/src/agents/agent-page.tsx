@@ -40,7 +40,7 @@ export function AgentPage(): ReactNode {
   const { data: summary } = query;
   const description = summary && (
     <>
-      {[summary.email, formatPhone(summary.phone ?? '')].join(' · ')}{' '}
+      {summary.email} · <span className="nowrap">{formatPhone(summary.phone ?? '')}</span>{' '}
       <StatusLabel {...USER_STATUS_LABELS[summary.status]} />
     </>
   );

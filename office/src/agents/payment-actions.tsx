@@ -18,14 +18,6 @@ function HeldPaymentActions({ payment }: { payment: AgentPayment }): ReactNode {
   const params = { contributionId: payment.id };
   return (
     <>
-      <ConfirmDialog
-        trigger={{ label: 'Credit', size: 'small' }}
-        title={`Credit ${formatNaira(payment.amount)} to ${payment.memberName}?`}
-        description={`${payment.agentName} earns the commission. The payment then waits to be matched under Agent payments.`}
-        submitLabel="Credit"
-        successMessage="Payment credited."
-        onSubmit={() => callApi(staffAgentPaymentsApi.creditHeldPayment, { params })}
-      />
       <ReasonDialog
         trigger={{ label: 'Decline', size: 'small', variant: 'text', tone: 'danger' }}
         title={`Decline ${payment.reference}?`}
@@ -34,6 +26,14 @@ function HeldPaymentActions({ payment }: { payment: AgentPayment }): ReactNode {
         submitLabel="Decline"
         successMessage="Payment declined."
         onSubmit={(body) => callApi(staffAgentPaymentsApi.declineHeldPayment, { params, body })}
+      />
+      <ConfirmDialog
+        trigger={{ label: 'Credit', size: 'small' }}
+        title={`Credit ${formatNaira(payment.amount)} to ${payment.memberName}?`}
+        description={`${payment.agentName} earns the commission. The payment then waits to be matched under Agent payments.`}
+        submitLabel="Credit"
+        successMessage="Payment credited."
+        onSubmit={() => callApi(staffAgentPaymentsApi.creditHeldPayment, { params })}
       />
     </>
   );
@@ -61,11 +61,11 @@ export function PaymentActions({ payment }: { payment: AgentPayment }): ReactNod
   const { status, transactionReference } = payment;
   return (
     <Inline justify="end">
-      {status === 'held' && <HeldPaymentActions payment={payment} />}
-      {status === 'credited' && <MatchDialog payment={payment} />}
       {transactionReference && status !== 'reversed' && (
         <ReverseTransactionButton reference={transactionReference} />
       )}
+      {status === 'held' && <HeldPaymentActions payment={payment} />}
+      {status === 'credited' && <MatchDialog payment={payment} />}
     </Inline>
   );
 }

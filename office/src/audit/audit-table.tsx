@@ -5,17 +5,7 @@ import type { ReactNode } from 'react';
 import { BookOpen } from 'react-feather';
 import { callApi } from '../api';
 import { MemberLink, PagedTable, TwoLine, type Column } from '../kit';
-import { formatIdentifier } from './labels';
-
-function formatDetails({ details }: AuditEntry): string {
-  return Object.entries(details)
-    .filter(([, value]) => value !== null)
-    .map(
-      ([key, value]) =>
-        `${formatIdentifier(key)}: ${key === 'kind' ? formatIdentifier(String(value)) : value}`,
-    )
-    .join(' · ');
-}
+import { formatDetails, formatIdentifier } from './labels';
 
 const COLUMNS: Column<AuditEntry>[] = [
   {
@@ -27,7 +17,7 @@ const COLUMNS: Column<AuditEntry>[] = [
     renderCell: (entry) => (
       <TwoLine
         title={<strong>{formatIdentifier(entry.action)}</strong>}
-        caption={formatDetails(entry)}
+        caption={formatDetails(entry.details)}
       />
     ),
   },

@@ -48,6 +48,7 @@ function ProfilePage(): ReactNode {
           items={[
             { label: 'Name', value: fullName },
             { label: 'Email', value: email },
+            { label: 'Role', value: employerName === null && 'Administrator' },
             { label: 'Employer', value: employerName },
           ]}
         />

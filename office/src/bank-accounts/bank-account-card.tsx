@@ -50,7 +50,7 @@ function PendingAccountActions({ review, bankAccount }: PendingAccountProps): Re
           title="Reject this bank account?"
           help="The member reads this, and can then add another account."
           submitLabel="Reject"
-          successMessage="Bank account rejected"
+          successMessage="Bank account rejected."
           onSubmit={({ reason }) => sendDecision({ status: 'rejected', reason })}
         />
         <FormDialog
@@ -62,7 +62,7 @@ function PendingAccountActions({ review, bankAccount }: PendingAccountProps): Re
           title="Verify this bank account?"
           description={`You confirm that it is held by ${review.fullName}, and that the name and date of birth match the ID. Withdrawals will be paid into it.`}
           submitLabel="Verify"
-          successMessage="Bank account verified"
+          successMessage="Bank account verified."
           schema={bankAccountApprovalSchema}
           initialValues={{ status: 'verified', isConfirmedWithMember: false }}
           onSubmit={sendDecision}

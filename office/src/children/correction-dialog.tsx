@@ -3,7 +3,7 @@ import { childCorrectionSchema, staffChildrenApi } from '@rumbu/contract/staff/c
 import type { ReactNode } from 'react';
 import { Edit2 } from 'react-feather';
 import { callApi } from '../api';
-import { FormDialog, TextField } from '../kit';
+import { DateField, FormDialog, TextField } from '../kit';
 
 interface ChildCorrectionDialogProps extends ChildDetails {
   memberId: string;
@@ -28,8 +28,8 @@ export function ChildCorrectionDialog(props: ChildCorrectionDialogProps): ReactN
       {(form) => (
         <>
           <TextField label="Full name" {...form.bindField('fullName')} />
-          <TextField label="Date of birth" type="date" {...form.bindField('dateOfBirth')} />
-          <TextField label="Reason" {...form.bindField('reason')} />
+          <DateField label="Date of birth" {...form.bindField('dateOfBirth')} />
+          <TextField label="Reason" help="Kept in the audit log." {...form.bindField('reason')} />
         </>
       )}
     </FormDialog>

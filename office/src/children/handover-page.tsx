@@ -32,7 +32,7 @@ function HandoverActions({ review }: { review: HandoverReview }): ReactNode {
         title="Reject this handover?"
         help="The parent reads this, and can ask again."
         submitLabel="Reject"
-        successMessage="Handover rejected"
+        successMessage="Handover rejected."
         onSubmit={(body) => callApi(staffChildrenApi.rejectHandover, { params, body })}
       />
       <ConfirmDialog
@@ -40,7 +40,7 @@ function HandoverActions({ review }: { review: HandoverReview }): ReactNode {
         title={`Move ${formatNaira(child.account.totalValue)} to ${recipient.fullName}?`}
         description="You confirm that this member is the child on the birth certificate. It cannot be undone."
         submitLabel="Hand over"
-        successMessage="Pension handed over"
+        successMessage="Pension handed over."
         onSubmit={() => callApi(staffChildrenApi.completeHandover, { params })}
       />
     </>

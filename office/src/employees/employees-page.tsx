@@ -41,7 +41,10 @@ const COLUMNS: Column<Employee>[] = [
     renderCell: ({ status }) => <StatusLabel {...EMPLOYEE_STATUS_LABELS[status]} />,
   },
   { header: 'Member number', renderCell: ({ memberNumber }) => memberNumber },
-  { header: 'KYC', renderCell: ({ kycStatus }) => kycStatus && KYC_STATUS_LABELS[kycStatus].label },
+  {
+    header: 'KYC',
+    renderCell: ({ kycStatus }) => kycStatus && <StatusLabel {...KYC_STATUS_LABELS[kycStatus]} />,
+  },
   {
     header: 'Invited',
     renderCell: ({ invitedAt }) => <span className="nowrap">{formatDate(invitedAt)}</span>,
@@ -72,8 +75,8 @@ function EmployeeList(): ReactNode {
   return (
     <>
       <Toolbar>
-        <SearchField label="Search staff" value={searchText} onChange={setSearchText} />
         <Tabs label="Link status" {...tabs} />
+        <SearchField label="Search staff" value={searchText} onChange={setSearchText} />
       </Toolbar>
       <PagedTable
         label="Staff"
@@ -90,6 +93,7 @@ export function EmployeesPage(): ReactNode {
   return (
     <Page
       title="Staff"
+      description="You can pay for someone once they accept your link and submit KYC."
       actions={
         <>
           <DownloadButton

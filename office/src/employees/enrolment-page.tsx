@@ -4,7 +4,18 @@ import type { ReactNode } from 'react';
 import { Send } from 'react-feather';
 import { useNavigate } from 'react-router';
 import { callApi } from '../api';
-import { Button, Card, DownloadButton, Figures, Page, Table, useToast, type Column } from '../kit';
+import {
+  Banner,
+  Button,
+  ButtonLink,
+  Card,
+  DownloadButton,
+  Figures,
+  Page,
+  Table,
+  useToast,
+  type Column,
+} from '../kit';
 import { FileReportView } from '../spreadsheets/file-report-view';
 import { SpreadsheetField } from '../spreadsheets/spreadsheet-field';
 import { useSpreadsheetImport } from '../spreadsheets/use-spreadsheet-import';
@@ -42,7 +53,10 @@ export function EnrolmentPage(): ReactNode {
       }
     >
       <Card>
-        <SpreadsheetField upload={upload} />
+        <SpreadsheetField
+          upload={upload}
+          submittingLabel={`Inviting ${formatCount(preview?.newCount ?? 0, 'person', 'people')}…`}
+        />
       </Card>
       {preview && (
         <>
@@ -57,6 +71,21 @@ export function EnrolmentPage(): ReactNode {
               },
             ]}
           />
+          {preview.newCount === 0 && preview.problems.length === 0 && (
+            <Banner
+              title="Nobody new to invite"
+              message="Everyone in this file is already on your list."
+              action={
+                <ButtonLink
+                  to="/employees"
+                  label="See your staff"
+                  variant="text"
+                  tone="info"
+                  size="small"
+                />
+              }
+            />
+          )}
           <FileReportView
             report={preview}
             problemAdvice="These people are left out. Upload the corrected file at any time: nobody is invited twice."

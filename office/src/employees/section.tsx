@@ -2,6 +2,7 @@ import { Users } from 'react-feather';
 import type { Section } from '../shell/section';
 import { EmployeesPage } from './employees-page';
 import { EnrolmentPage } from './enrolment-page';
+import { StaffSetupNotice } from './setup-notice';
 
 const roles = ['employer'] as const;
 
@@ -13,4 +14,5 @@ export const section: Section = {
   navigation: [
     { label: 'Staff', path: '/employees', icon: Users, group: 'People', order: 0, roles },
   ],
+  setupNotices: [{ roles, Component: StaffSetupNotice }],
 };

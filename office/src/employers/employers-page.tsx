@@ -45,7 +45,11 @@ export function EmployersPage(): ReactNode {
     callApi(staffEmployersApi.listEmployers, { query: { search, cursor } }),
   );
   return (
-    <Page title="Employers" actions={<AddEmployerDialog />}>
+    <Page
+      title="Employers"
+      description="They enrol their staff and pay voluntary contributions for them."
+      actions={<AddEmployerDialog />}
+    >
       <SearchField label="Search employers" value={searchText} onChange={setSearchText} />
       <PagedTable
         label="Employers"
@@ -54,7 +58,9 @@ export function EmployersPage(): ReactNode {
         empty={{
           icon: Briefcase,
           title: search ? 'No employer matches' : 'No employers yet',
-          message: 'Add an employer, then invite the people who run its payroll.',
+          message: search
+            ? 'Check the spelling.'
+            : 'Add an employer, then invite the people who run its payroll.',
         }}
       />
     </Page>

@@ -4,7 +4,7 @@ import { financeApi, reportDateSchema, type ReportSummary } from '@rumbu/contrac
 import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { callApi } from '../api';
-import { FormDialog, Page, PagedTable, StatusLabel, TextField, type Column } from '../kit';
+import { DateField, FormDialog, Page, PagedTable, StatusLabel, type Column } from '../kit';
 
 const REPORT_TIMEOUT_MS = 300_000;
 
@@ -47,7 +47,7 @@ export function DailyReportsPage(): ReactNode {
         await navigate(`/daily-reports/${body.reportDate}`);
       }}
     >
-      {({ bindField }) => <TextField label="Day" type="date" {...bindField('reportDate')} />}
+      {({ bindField }) => <DateField label="Day" {...bindField('reportDate')} />}
     </FormDialog>
   );
   return (

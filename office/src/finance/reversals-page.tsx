@@ -46,21 +46,22 @@ function ShortfallActions({ id, amount }: Adjustment): ReactNode {
   return (
     <Inline justify="end">
       <ReasonDialog
+        trigger={{ label: 'Write off', size: 'small', variant: 'text', tone: 'danger' }}
+        title={`Write off ${formatNaira(amount)}?`}
+        description="The house bears the loss, and the member can withdraw again."
+        help="Kept in the audit log."
+        submitLabel="Write it off"
+        successMessage="Shortfall written off."
+        onSubmit={({ reason }) => resolveShortfall('writtenOff', reason)}
+      />
+      <ReasonDialog
         trigger={{ label: 'Recover', size: 'small' }}
         tone="primary"
         title={`Recover ${formatNaira(amount)}?`}
         description="This reverses the payment. The pension must hold the money again, after a new payment or a rejected withdrawal."
         submitLabel="Recover the money"
-        successMessage="Shortfall recovered"
+        successMessage="Shortfall recovered."
         onSubmit={({ reason }) => resolveShortfall('recovered', reason)}
-      />
-      <ReasonDialog
-        trigger={{ label: 'Write off', size: 'small', tone: 'danger' }}
-        title={`Write off ${formatNaira(amount)}?`}
-        description="The house bears the loss, and the member can withdraw again."
-        submitLabel="Write it off"
-        successMessage="Shortfall written off"
-        onSubmit={({ reason }) => resolveShortfall('writtenOff', reason)}
       />
     </Inline>
   );

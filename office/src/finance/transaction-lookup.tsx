@@ -17,11 +17,11 @@ import {
   DetailList,
   Form,
   FormDialog,
-  Inline,
   MemberLink,
   QueryView,
   TextAreaField,
   TextField,
+  Toolbar,
 } from '../kit';
 
 function ReversalDialog({ id, reference, reversibleAmount }: ReversibleTransaction): ReactNode {
@@ -49,7 +49,7 @@ function ReversalDialog({ id, reference, reversibleAmount }: ReversibleTransacti
       title={`Reverse ${reference}?`}
       description="This takes back the units that it bought, and cannot be undone. It sends no money: refund a card at the gateway, which reverses it here by itself."
       submitLabel="Reverse transaction"
-      successMessage="Transaction reversed"
+      successMessage="Transaction reversed."
       schema={reversalInputSchema}
       initialValues={{ amount: reversibleAmount, reason: '' }}
       onSubmit={submitReversal}
@@ -110,16 +110,15 @@ export function TransactionLookup(): ReactNode {
   });
   return (
     <>
-      <Card title="Reverse a contribution or a reward">
+      <Card
+        title="Reverse a contribution or a reward"
+        description="Its reference starts with RB and is on the receipt."
+      >
         <Form onSubmit={form.submitForm}>
-          <TextField
-            label="Transaction reference"
-            help="It starts with RB and is on the receipt."
-            {...form.bindField('reference')}
-          />
-          <Inline>
+          <Toolbar>
+            <TextField label="Transaction reference" {...form.bindField('reference')} />
             <Button type="submit" label="Find" />
-          </Inline>
+          </Toolbar>
         </Form>
       </Card>
       {reference && <FoundTransaction key={reference} reference={reference} />}

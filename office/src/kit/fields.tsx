@@ -1,6 +1,7 @@
+import { formatDate, readTypedDate } from '@rumbu/contract';
 import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
 import { useId, type ChangeEvent, type ComponentProps, type ReactNode } from 'react';
-import { FileText, Upload } from 'react-feather';
+import { ChevronDown, FileText, Upload } from 'react-feather';
 import { IconDisc } from './icon-disc';
 import { TwoLine } from './layout';
 
@@ -77,6 +78,12 @@ export function TextField({ label, help, error, onChange, ...input }: TextFieldP
   );
 }
 
+/** Repeats the date in words, because the browser's locale may put the month before the day. */
+export function DateField(props: Omit<TextFieldProps, 'type' | 'help'>): ReactNode {
+  const date = readTypedDate(props.value);
+  return <TextField {...props} type="date" help={date ? formatDate(date) : undefined} />;
+}
+
 export function TextAreaField({
   value,
   onChange,
@@ -120,19 +127,22 @@ export function SelectField<Value extends string>({
   return (
     <FieldFrame {...frame}>
       {(attributes) => (
-        <select
-          {...attributes}
-          value={value}
-          onBlur={onBlur}
-          onChange={(event) => onChange(event.target.value as Value)}
-        >
-          {placeholder && <option value="">{placeholder}</option>}
-          {options.map((option) => (
-            <option key={option.value} value={option.value}>
-              {option.label}
-            </option>
-          ))}
-        </select>
+        <div className="select">
+          <select
+            {...attributes}
+            value={value}
+            onBlur={onBlur}
+            onChange={(event) => onChange(event.target.value as Value)}
+          >
+            {placeholder && <option value="">{placeholder}</option>}
+            {options.map((option) => (
+              <option key={option.value} value={option.value}>
+                {option.label}
+              </option>
+            ))}
+          </select>
+          <ChevronDown size={18} aria-hidden />
+        </div>
       )}
     </FieldFrame>
   );

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 
-/** `value` runs from 0 to 1. Without it, the bar shows work of unknown length. */
-export function Progress({ label, value }: { label: string; value?: number }): ReactNode {
+interface ProgressProps {
+  label: string;
+  caption?: string;
+  /** From 0 to 1. Without it, the bar shows work of unknown length. */
+  value?: number;
+}
+
+export function Progress({ label, caption, value }: ProgressProps): ReactNode {
   return (
-    <label className="field">
+    <div className="field" role="status">
       <span className="field-label">{label}</span>
-      <progress className="progress" value={value} />
-    </label>
+      <progress className="progress" aria-label={label} value={value} />
+      {caption && <p className="caption">{caption}</p>}
+    </div>
   );
 }

@@ -1,6 +1,9 @@
 import type { Key, ReactNode } from 'react';
 import { EmptyState, type EmptyStateProps } from './empty-state';
 
+/** A table with more columns shows each row as a labelled list on a phone. */
+const MAX_PHONE_COLUMN_COUNT = 3;
+
 export interface Column<Row> {
   header: string;
   /** Keeps `header` for screen readers only, as for a column of buttons. */
@@ -34,7 +37,11 @@ export function Table<Row>({
   return (
     <div className="card table-frame">
       <div className="table-scroll" tabIndex={0}>
-        <table className="table" aria-label={label}>
+        <table
+          className="table"
+          aria-label={label}
+          data-stackable={columns.length > MAX_PHONE_COLUMN_COUNT}
+        >
           <thead>
             <tr>
               {columns.map(({ header, isHeaderHidden, align }) => (
@@ -47,8 +54,12 @@ export function Table<Row>({
           <tbody>
             {rows.map((row) => (
               <tr key={getRowKey(row)}>
-                {columns.map(({ header, align, renderCell }) => (
-                  <td key={header} data-align={align}>
+                {columns.map(({ header, isHeaderHidden, align, renderCell }) => (
+                  <td
+                    key={header}
+                    data-align={align}
+                    data-label={isHeaderHidden ? undefined : header}
+                  >
                     {renderCell(row)}
                   </td>
                 ))}

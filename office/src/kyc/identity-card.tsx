@@ -52,7 +52,7 @@ function KycActions({ review }: { review: KycReview }): ReactNode {
           title={`Reject KYC for ${fullName}?`}
           help="The member reads this, so say what to correct."
           submitLabel="Reject"
-          successMessage="KYC rejected"
+          successMessage="KYC rejected."
           onSubmit={({ reason }) => sendDecision({ status: 'rejected', reason })}
         />
       )}
@@ -65,7 +65,7 @@ function KycActions({ review }: { review: KycReview }): ReactNode {
           title={`Approve KYC for ${fullName}?`}
           description="You confirm that the name, date of birth and number match the ID, and that the selfie shows the same person."
           submitLabel="Approve"
-          successMessage="KYC approved"
+          successMessage="KYC approved."
           onSubmit={() => sendDecision({ status: 'verified' })}
         />
       )}

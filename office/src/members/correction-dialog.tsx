@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { Edit2 } from 'react-feather';
 import * as z from 'zod';
 import { callApi } from '../api';
-import { FormDialog, TextField } from '../kit';
+import { DateField, FormDialog, TextField } from '../kit';
 
 const FIELD_NAMES = memberCorrectionSchema.omit({ reason: true }).keyof().options;
 
@@ -60,13 +60,13 @@ export function CorrectionDialog({ member }: { member: MemberRecord }): ReactNod
             {...form.bindField('email')}
           />
           <TextField label="Phone" type="tel" {...form.bindField('phone')} />
-          <TextField label="Date of birth" type="date" {...form.bindField('dateOfBirth')} />
+          <DateField label="Date of birth" {...form.bindField('dateOfBirth')} />
           <TextField
             label="Pension number"
             placeholder="PEN and 12 digits"
             {...form.bindField('pensionNumber')}
           />
-          <TextField label="Reason" {...form.bindField('reason')} />
+          <TextField label="Reason" help="Kept in the audit log." {...form.bindField('reason')} />
         </>
       )}
     </FormDialog>

@@ -51,7 +51,10 @@ export function MembersPage(): ReactNode {
     callApi(staffMembersApi.searchMembers, { query: { search, cursor } }),
   );
   return (
-    <Page title="Members">
+    <Page
+      title="Members"
+      description="Open a member to see their pension or correct their details."
+    >
       <SearchField
         label="Search members"
         placeholder="Name, email, phone, member or pension number"

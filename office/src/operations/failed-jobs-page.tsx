@@ -1,15 +1,19 @@
 import { formatDateTime } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { jobsApi, type FailedJob } from '@rumbu/contract/staff/jobs';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { CheckCircle, RefreshCw } from 'react-feather';
 import { callApi } from '../api';
+import { formatIdentifier } from '../audit/labels';
 import { ConfirmDialog, Page, PagedTable, StatusLabel, TwoLine, type Column } from '../kit';
 
 const COLUMNS: Column<FailedJob>[] = [
   {
     header: 'Job',
-    renderCell: (job) => <TwoLine title={<strong>{job.name}</strong>} caption={job.error} />,
+    renderCell: (job) => (
+      <TwoLine title={<strong>{formatIdentifier(job.name)}</strong>} caption={job.error} />
+    ),
   },
   { header: 'Queued', renderCell: (job) => formatDateTime(job.createdAt) },
   { header: 'Attempts', align: 'end', renderCell: (job) => job.attemptCount },
@@ -24,7 +28,7 @@ const COLUMNS: Column<FailedJob>[] = [
     align: 'end',
     renderCell: (job) => (
       <ConfirmDialog
-        trigger={{ label: 'Discard', size: 'small', tone: 'danger' }}
+        trigger={{ label: 'Discard', size: 'small', variant: 'text', tone: 'danger' }}
         tone="danger"
         title="Discard this job?"
         description="It will never run. Use this for mail to an address that does not exist."
@@ -40,17 +44,18 @@ const failedJobsQuery = createPagedQuery([jobsApi.listFailedJobs.path], (cursor)
 );
 
 export function FailedJobsPage(): ReactNode {
+  const failedCount = useInfiniteQuery(failedJobsQuery).data?.pages[0]?.failedCount;
   return (
     <Page
       title="Failed jobs"
       description="Mail, virus scans and timed work whose last attempt failed. Each is retried with growing pauses."
       actions={
         <ConfirmDialog
-          trigger={{ label: 'Retry all', icon: RefreshCw }}
+          trigger={{ label: 'Retry all', icon: RefreshCw, disabled: !failedCount }}
           title="Retry every failed job now?"
           description="Do this once the mail server or the scanner is back."
           submitLabel="Retry now"
-          successMessage="The jobs are queued again"
+          successMessage="The jobs are queued again."
           onSubmit={() => callApi(jobsApi.retryFailedJobs)}
         />
       }

@@ -66,10 +66,9 @@ function PaymentActions({ payment }: { payment: StuckPayment }): ReactNode {
   });
   return (
     <Inline justify="end">
-      <Button label="Check again" size="small" isBusy={check.isPending} onClick={check.mutate} />
       {!payment.holdReason && (
         <ReasonDialog
-          trigger={{ label: 'Close', size: 'small', tone: 'danger' }}
+          trigger={{ label: 'Close', size: 'small', variant: 'text', tone: 'danger' }}
           title="Close this payment as failed?"
           description="First confirm with the card processor that the card was not charged. The member is told, and can pay again."
           help="Kept in the audit log. The member does not see it."
@@ -78,6 +77,7 @@ function PaymentActions({ payment }: { payment: StuckPayment }): ReactNode {
           onSubmit={(body) => callApi(staffPaymentsApi.closePayment, { params, body })}
         />
       )}
+      <Button label="Check again" size="small" isBusy={check.isPending} onClick={check.mutate} />
     </Inline>
   );
 }
@@ -100,7 +100,7 @@ const COLUMNS: Column<StuckPayment>[] = [
     header: 'Total',
     align: 'end',
     renderCell: ({ total, cardReference }) => (
-      <TwoLine title={formatNaira(total)} caption={cardReference} />
+      <TwoLine title={<strong>{formatNaira(total)}</strong>} caption={cardReference} />
     ),
   },
   {

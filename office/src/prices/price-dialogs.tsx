@@ -12,6 +12,7 @@ import type { ReactNode } from 'react';
 import { callApi } from '../api';
 import {
   CheckboxField,
+  DateField,
   FormDialog,
   TextAreaField,
   TextField,
@@ -63,7 +64,7 @@ export function PublishPriceDialog({
       title={`Publish a price for ${pfa.name}`}
       description="The price with the latest date values every pension at this PFA at once."
       submitLabel="Publish"
-      successMessage="Price published"
+      successMessage="Price published."
       schema={publishPriceSchema}
       initialValues={{ priceDate: today, price: '', isLargeMoveConfirmed: false }}
       onSubmit={(body) => callApi(pricesApi.publishPrice, { params: { pfaId: pfa.id }, body })}
@@ -75,7 +76,7 @@ export function PublishPriceDialog({
             confirmation={bindField('isLargeMoveConfirmed')}
             submitError={submitError}
           />
-          <TextField label="Date" type="date" max={today} {...bindField('priceDate')} />
+          <DateField label="Date" max={today} {...bindField('priceDate')} />
         </>
       )}
     </FormDialog>
@@ -95,7 +96,7 @@ export function CorrectPriceDialog({ id: priceId, price, priceDate }: UnitPrice)
       onSubmit={async (body) => {
         const request = { params: { priceId }, body, timeoutMs: CORRECTION_TIMEOUT_MS };
         const { affectedMemberCount } = await callApi(pricesApi.correctPrice, request);
-        showToast(`Price corrected for ${formatCount(affectedMemberCount, 'member')}`);
+        showToast(`Price corrected for ${formatCount(affectedMemberCount, 'member')}.`);
       }}
     >
       {({ bindField, submitError }) => (

@@ -10,7 +10,7 @@ import { CorrectPriceDialog, PublishPriceDialog } from './price-dialogs';
 import { PriceMove } from './price-move';
 
 const COLUMNS: Column<UnitPrice>[] = [
-  { header: 'Date', renderCell: ({ priceDate }) => formatDate(priceDate) },
+  { header: 'Date', renderCell: ({ priceDate }) => <strong>{formatDate(priceDate)}</strong> },
   { header: 'Price', align: 'end', renderCell: ({ price }) => <strong>₦{price}</strong> },
   { header: 'Move', renderCell: (unitPrice) => <PriceMove {...unitPrice} /> },
   {

@@ -6,6 +6,7 @@ import {
 } from '@rumbu/contract/staff/reference-data';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { callApi, createQuery } from '../api';
 import { Card, Page, QueryView, StatusLabel, Table, TwoLine, type Column } from '../kit';
 import { AddBankDialog, AddPfaDialog, EditDialog } from './dialogs';
@@ -22,8 +23,12 @@ const PFA_COLUMNS: Column<StaffPfa>[] = [
   { header: 'Name', renderCell: (pfa) => <strong>{pfa.name}</strong> },
   {
     header: 'Latest price',
-    renderCell: ({ price, priceDate }) =>
-      priceDate ? <TwoLine title={`₦${price}`} caption={formatDate(priceDate)} /> : 'None',
+    renderCell: ({ id, price, priceDate }) =>
+      priceDate ? (
+        <TwoLine title={`₦${price}`} caption={formatDate(priceDate)} />
+      ) : (
+        <Link to={`/prices/${id}`}>Publish one</Link>
+      ),
   },
   {
     header: 'Status',

@@ -1,8 +1,9 @@
-import { addCalendarMonths, formatMonth, toLocalDate } from '@rumbu/contract';
+import { addCalendarMonths, formatCount, formatMonth, toLocalDate } from '@rumbu/contract';
 import { remittancesApi } from '@rumbu/contract/staff/remittances';
 import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { callApi } from '../api';
+import { StaffSetupNotice } from '../employees/setup-notice';
 import { Card, DownloadButton, Page, SelectField, Table, Toolbar, type Option } from '../kit';
 import { FileReportView } from '../spreadsheets/file-report-view';
 import { SpreadsheetField } from '../spreadsheets/spreadsheet-field';
@@ -51,6 +52,7 @@ export function NewRemittancePage(): ReactNode {
         />
       }
     >
+      <StaffSetupNotice />
       <Card>
         <Toolbar>
           <SelectField
@@ -60,7 +62,10 @@ export function NewRemittancePage(): ReactNode {
             onChange={setMonth}
           />
         </Toolbar>
-        <SpreadsheetField upload={upload} />
+        <SpreadsheetField
+          upload={upload}
+          submittingLabel={`Saving ${formatCount(preview?.totals.rowCount ?? 0, 'contribution')}…`}
+        />
       </Card>
       {preview && (
         <>

@@ -4,8 +4,9 @@ import {
   remittancesApi,
   type Remittance,
 } from '@rumbu/contract/staff/remittances';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { callApi } from '../api';
+import { callApi, policyQuery } from '../api';
 import { ConfirmDialog, FormDialog, Progress, ReasonDialog, TextField } from '../kit';
 import { useStaffUser } from '../shell/session';
 
@@ -17,13 +18,14 @@ export function RemittanceActions({ remittance }: { remittance: Remittance }): R
   const params = { remittanceId };
   const contributions = formatCount(rowCount, 'contribution');
   const { role } = useStaffUser();
+  const supportEmail = useQuery(policyQuery).data?.support.email;
 
   if (role === 'employer') {
     return (
       <ConfirmDialog
         trigger={{ label: 'Cancel remittance', tone: 'danger' }}
         title={`Cancel ${reference}?`}
-        description="Nothing will be posted. If you have already sent the money, contact us before you cancel."
+        description={`Nothing will be posted. If you have already sent the money, write to ${supportEmail ?? 'us'} before you cancel.`}
         submitLabel="Cancel remittance"
         dismissLabel="Keep it"
         tone="danger"
@@ -61,7 +63,12 @@ export function RemittanceActions({ remittance }: { remittance: Remittance }): R
               {...form.bindField('amountReceived')}
             />
             <TextField label="Bank reference" {...form.bindField('bankReference')} />
-            {form.isSubmitting && <Progress label={`Posting ${contributions}…`} />}
+            {form.isSubmitting && (
+              <Progress
+                label={`Posting ${contributions}…`}
+                caption="Either all of them post or none does. A long file can take a minute."
+              />
+            )}
           </>
         )}
       </FormDialog>

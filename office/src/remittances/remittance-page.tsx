@@ -22,6 +22,7 @@ import {
   StatusLabel,
   type Column,
 } from '../kit';
+import { useStaffUser } from '../shell/session';
 import { CONTRIBUTION_COLUMNS, TotalFigures } from './contributions';
 import { RemittanceActions } from './remittance-actions';
 
@@ -32,8 +33,12 @@ const POSTED_COLUMNS: Column<RemittanceRow>[] = [
 
 function PaymentCard({ remittance }: { remittance: Remittance }): ReactNode {
   const policy = useQuery(policyQuery);
+  const isEmployer = useStaffUser().role === 'employer';
   return (
-    <Card title="How to pay" description="One transfer of the exact amount, quoting the reference.">
+    <Card
+      title={isEmployer ? 'How to pay' : 'Expected credit'}
+      description="One transfer of the exact amount, quoting the reference."
+    >
       <QueryView query={policy}>
         {({ collectionAccount }) => (
           <DetailList

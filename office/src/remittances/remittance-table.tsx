@@ -11,14 +11,20 @@ import { Layers } from 'react-feather';
 import { Link } from 'react-router';
 import { callApi } from '../api';
 import { PagedTable, StatusLabel, TwoLine, type Column } from '../kit';
+import { useStaffUser } from '../shell/session';
+
+function RemittanceLink({ id, reference, employerName }: Remittance): ReactNode {
+  const isAdministrator = useStaffUser().role === 'administrator';
+  return (
+    <TwoLine
+      title={<Link to={`/remittances/${id}`}>{reference}</Link>}
+      caption={isAdministrator && employerName}
+    />
+  );
+}
 
 const COLUMNS: Column<Remittance>[] = [
-  {
-    header: 'Reference',
-    renderCell: ({ id, reference, employerName }) => (
-      <TwoLine title={<Link to={`/remittances/${id}`}>{reference}</Link>} caption={employerName} />
-    ),
-  },
+  { header: 'Reference', renderCell: (remittance) => <RemittanceLink {...remittance} /> },
   { header: 'Month', renderCell: ({ month }) => formatMonth(month) },
   { header: 'Sent', renderCell: ({ createdAt }) => formatDate(createdAt) },
   {

@@ -1,7 +1,15 @@
 import { formatDateTime, type Role } from '@rumbu/contract';
 import type { Requester, StaffStateChange } from '@rumbu/contract/staff/requests';
 import type { ReactNode } from 'react';
-import { Card, MemberLink, StatusLabel, Table, TwoLine, type StatusLabelProps } from '../kit';
+import {
+  Card,
+  MemberLink,
+  StatusLabel,
+  Table,
+  TwoLine,
+  type Column,
+  type StatusLabelProps,
+} from '../kit';
 
 export const REASON_HELP = 'The member sees this reason in the app and by email.';
 
@@ -10,6 +18,11 @@ const ROLE_LABELS: Record<Role, string> = {
   agent: 'Agent',
   administrator: 'Administrator',
   employer: 'Employer',
+};
+
+const REASON_COLUMN: Column<StaffStateChange> = {
+  header: 'Reason',
+  renderCell: (change) => change.reason,
 };
 
 export function RequesterLink({ request }: { request: Requester }): ReactNode {
@@ -49,7 +62,7 @@ export function TimelineCard<Change extends StaffStateChange>({
               <TwoLine title={ROLE_LABELS[change.actorRole]} caption={change.actorName} />
             ),
           },
-          { header: 'Reason', renderCell: (change) => change.reason },
+          ...(timeline.some((change) => change.reason) ? [REASON_COLUMN] : []),
         ]}
       />
     </Card>

@@ -6,7 +6,7 @@ import { Link } from 'react-router';
 import { invalidateServerData } from '../api';
 import { ErrorBanner, IconDisc, Page, TwoLine } from '../kit';
 import type { NavigationEntry } from './section';
-import { listNavigationEntries, useSections } from './sections';
+import { listNavigationEntries, listSetupNotices, useSections } from './sections';
 import { useStaffUser } from './session';
 import { createWaitingCountQuery } from './waiting-counts';
 
@@ -47,7 +47,8 @@ function describeWorkload(counts: UseQueryResult<number>[]): string {
 
 export function OverviewPage(): ReactNode {
   const user = useStaffUser();
-  const entries = listNavigationEntries(useSections(), user.role);
+  const sections = useSections();
+  const entries = listNavigationEntries(sections, user.role);
   const queues = entries.filter((entry) => entry.fetchWaitingCount);
   const counts = useQueries({ queries: queues.map(createWaitingCountQuery) });
   const busyQueues = queues.filter((_queue, index) => counts[index]?.data);
@@ -62,6 +63,9 @@ export function OverviewPage(): ReactNode {
         <p>Waiting for you</p>
         <p className="headline-figure">{describeWorkload(counts)}</p>
       </div>
+      {listSetupNotices(sections, user.role).map(({ Component }, index) => (
+        <Component key={index} />
+      ))}
       <TileGroup title="To work through" entries={[...busyQueues, ...idleQueues]} />
       <TileGroup title="Records" entries={entries.filter((entry) => !entry.fetchWaitingCount)} />
     </Page>

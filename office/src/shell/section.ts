@@ -34,9 +34,16 @@ export interface MemberPanel {
   Component: ComponentType<{ memberId: string }>;
 }
 
+/** A first step that the user has yet to take. It renders a `Banner` on the overview, or nothing. */
+export interface SetupNotice {
+  roles: readonly StaffRole[];
+  Component: ComponentType;
+}
+
 /** What `office/src/<feature>/section.tsx` exports under the name `section`. */
 export interface Section {
   routes?: SectionRoute[];
   navigation?: NavigationEntry[];
   memberPanels?: MemberPanel[];
+  setupNotices?: SetupNotice[];
 }

@@ -4,6 +4,7 @@ import {
   type MemberPanel,
   type NavigationEntry,
   type Section,
+  type SetupNotice,
   type StaffRole,
 } from './section';
 
@@ -28,4 +29,10 @@ export function listMemberPanels(
     .flatMap((section) => section.memberPanels ?? [])
     .filter((panel) => panel.column === column)
     .sort((first, second) => first.order - second.order);
+}
+
+export function listSetupNotices(sections: Section[], role: StaffRole): SetupNotice[] {
+  return sections
+    .flatMap((section) => section.setupNotices ?? [])
+    .filter((notice) => notice.roles.includes(role));
 }

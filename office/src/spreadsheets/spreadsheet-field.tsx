@@ -1,4 +1,4 @@
-import { groupThousands } from '@rumbu/contract';
+import { formatCount, groupThousands } from '@rumbu/contract';
 import {
   MAX_SPREADSHEET_MEGABYTES,
   MAX_SPREADSHEET_ROWS,
@@ -11,16 +11,21 @@ const HELP = `Excel (.xlsx) or CSV, up to ${groupThousands(String(MAX_SPREADSHEE
 
 interface SpreadsheetFieldProps {
   upload: SpreadsheetImport<unknown>;
+  /** Says what submitting does, and to how many rows. */
+  submittingLabel: string;
 }
 
-function UploadProgress({ upload: { progress, isSubmitting } }: SpreadsheetFieldProps): ReactNode {
+function UploadProgress({ upload, submittingLabel }: SpreadsheetFieldProps): ReactNode {
+  const { progress, isSubmitting, lineCount } = upload;
   if (progress === null) return null;
   if (progress < 1)
     return <Progress label={`Uploading: ${Math.floor(progress * 100)}%`} value={progress} />;
-  return <Progress label={isSubmitting ? 'Saving the rows…' : 'Checking every row…'} />;
+  if (isSubmitting) return <Progress label={submittingLabel} caption="Keep this page open." />;
+  const lines = lineCount === null ? 'every line of the workbook' : formatCount(lineCount, 'line');
+  return <Progress label={`Checking ${lines}…`} caption="Nothing is saved until you confirm." />;
 }
 
-export function SpreadsheetField({ upload }: SpreadsheetFieldProps): ReactNode {
+export function SpreadsheetField({ upload, submittingLabel }: SpreadsheetFieldProps): ReactNode {
   return (
     <>
       <FileField
@@ -30,7 +35,7 @@ export function SpreadsheetField({ upload }: SpreadsheetFieldProps): ReactNode {
         value={upload.file}
         onChange={upload.selectFile}
       />
-      <UploadProgress upload={upload} />
+      <UploadProgress upload={upload} submittingLabel={submittingLabel} />
       <ErrorBanner
         error={upload.error}
         onRetry={upload.preview ? upload.submitFile : upload.retryPreview}

@@ -24,6 +24,8 @@ export interface SpreadsheetImport<Preview> {
   error: unknown;
   /** The uploaded fraction, or null when no request is running. */
   progress: number | null;
+  /** The non-empty lines of a text file, or null for a workbook, which only the server parses. */
+  lineCount: number | null;
   isSubmitting: boolean;
   selectFile: (file: File | null) => void;
   submitFile: () => void;
@@ -40,12 +42,19 @@ async function readFile(file: File): Promise<Uint8Array> {
   return new Uint8Array(await file.arrayBuffer());
 }
 
+function countLines(fileName: string, bytes: Uint8Array): number | null {
+  if (fileName.toLowerCase().endsWith('.xlsx')) return null;
+  const lines = new TextDecoder().decode(bytes).split(/[\r\n]/);
+  return lines.filter((line) => line !== '').length;
+}
+
 /** Previews a file as soon as it is selected, then submits exactly the bytes that were previewed. */
 export function useSpreadsheetImport<Preview>(
   steps: ImportSteps<Preview>,
 ): SpreadsheetImport<Preview> {
   const [selection, setSelection] = useState<{ file: File; selectedAt: number } | null>(null);
   const [progress, setProgress] = useState(0);
+  const [lineCount, setLineCount] = useState<number | null>(null);
 
   function createRequest(body: Uint8Array): UploadRequest {
     setProgress(0);
@@ -57,7 +66,9 @@ export function useSpreadsheetImport<Preview>(
   }
 
   async function checkFile(file: File): Promise<{ bytes: Uint8Array; preview: Preview }> {
+    setProgress(0);
     const bytes = await readFile(file);
+    setLineCount(countLines(file.name, bytes));
     return { bytes, preview: await steps.previewFile(createRequest(bytes)) };
   }
 
@@ -76,6 +87,7 @@ export function useSpreadsheetImport<Preview>(
     preview: check.data?.preview,
     error: check.error ?? submission.error,
     progress: check.isFetching || submission.isPending ? progress : null,
+    lineCount,
     isSubmitting: submission.isPending,
     retryPreview: check.refetch,
     selectFile(file) {

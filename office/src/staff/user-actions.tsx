@@ -1,7 +1,13 @@
 import { staffUsersApi, type ManagedUser, type UserStatus } from '@rumbu/contract/staff/users';
 import type { ReactNode } from 'react';
 import { callApi } from '../api';
-import { ConfirmDialog, Inline, ReasonDialog, type StatusLabelProps } from '../kit';
+import {
+  ConfirmDialog,
+  Inline,
+  ReasonDialog,
+  type ButtonAppearance,
+  type StatusLabelProps,
+} from '../kit';
 import { useStaffUser } from '../shell/session';
 
 export const USER_STATUS_LABELS: Record<UserStatus, StatusLabelProps> = {
@@ -11,8 +17,12 @@ export const USER_STATUS_LABELS: Record<UserStatus, StatusLabelProps> = {
   closed: { label: 'Closed', tone: 'neutral' },
 };
 
+interface UserActionsProps extends Pick<ButtonAppearance, 'size'> {
+  user: Omit<ManagedUser, 'createdAt'>;
+}
+
 /** Reset, suspend and restore, for an administrator, an agent or an employer's user. */
-export function UserActions({ user }: { user: Omit<ManagedUser, 'createdAt'> }): ReactNode {
+export function UserActions({ user, size }: UserActionsProps): ReactNode {
   const { id: userId, fullName, email, status } = user;
   const params = { userId };
   const isSignedInUser = useStaffUser().id === userId;
@@ -21,7 +31,7 @@ export function UserActions({ user }: { user: Omit<ManagedUser, 'createdAt'> }):
   if (status === 'suspended') {
     return (
       <ConfirmDialog
-        trigger={{ label: 'Restore', size: 'small' }}
+        trigger={{ label: 'Restore', size }}
         title={`Restore ${fullName}?`}
         description="They will be able to sign in again."
         submitLabel="Restore"
@@ -31,11 +41,12 @@ export function UserActions({ user }: { user: Omit<ManagedUser, 'createdAt'> }):
     );
   }
 
+  const variant = size === 'small' ? 'text' : 'tinted';
   const resetLabel = status === 'invited' ? 'Resend invitation' : 'Reset password';
   return (
     <Inline>
       <ConfirmDialog
-        trigger={{ label: resetLabel, size: 'small', variant: 'text' }}
+        trigger={{ label: resetLabel, size, variant }}
         title={`${resetLabel}?`}
         description={`We will email ${email} the steps to choose a password.`}
         submitLabel="Send email"
@@ -43,7 +54,7 @@ export function UserActions({ user }: { user: Omit<ManagedUser, 'createdAt'> }):
         onSubmit={() => callApi(staffUsersApi.resetUser, { params })}
       />
       <ReasonDialog
-        trigger={{ label: 'Suspend', size: 'small', variant: 'text', tone: 'danger' }}
+        trigger={{ label: 'Suspend', size, variant, tone: 'danger' }}
         title={`Suspend ${fullName}?`}
         description="They are signed out everywhere, and cannot sign in until they are restored."
         help="Kept in the audit log."

@@ -21,7 +21,7 @@ const COLUMNS: Column<ManagedUser>[] = [
     header: 'Actions',
     isHeaderHidden: true,
     align: 'end',
-    renderCell: (user) => <UserActions user={user} />,
+    renderCell: (user) => <UserActions user={user} size="small" />,
   },
 ];
 

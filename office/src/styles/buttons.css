@@ -122,3 +122,14 @@
   color: var(--on-primary);
   background: var(--primary);
 }
+
+@container main (max-width: 600px) {
+  .tabs {
+    width: 100%;
+  }
+
+  .tab {
+    flex-grow: 1;
+    padding-inline: 8px;
+  }
+}

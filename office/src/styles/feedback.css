@@ -71,6 +71,7 @@
   font-weight: 400;
   text-align: start;
   white-space: normal;
+  text-wrap: pretty;
 }
 
 .dialog[data-size='wide'] {
@@ -84,7 +85,12 @@
 .dialog-title {
   font-size: var(--font-title);
   font-weight: 800;
+  line-height: 1.25;
   letter-spacing: -0.3px;
+}
+
+.dialog-title + p {
+  margin-top: 6px;
 }
 
 .toast-region {

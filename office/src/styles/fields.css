@@ -41,6 +41,26 @@ textarea.input {
   resize: vertical;
 }
 
+.select {
+  position: relative;
+  display: flex;
+  align-items: center;
+  min-width: 0;
+}
+
+.select .input {
+  padding-right: 40px;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
+.select svg {
+  position: absolute;
+  right: 14px;
+  color: var(--muted);
+  pointer-events: none;
+}
+
 .drop-zone {
   position: relative;
   display: flex;
@@ -83,6 +103,7 @@ textarea.input {
 
 .search .input {
   padding-left: 44px;
+  text-overflow: ellipsis;
   border-radius: var(--radius-round);
 }
 

@@ -3,5 +3,6 @@
 @import './buttons.css';
 @import './fields.css';
 @import './data.css';
+@import './table.css';
 @import './feedback.css';
 @import './shell.css';

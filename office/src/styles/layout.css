@@ -22,7 +22,8 @@
 }
 
 .header-text p {
-  max-width: 80ch;
+  max-width: 110ch;
+  text-wrap: pretty;
 }
 
 .stack {
@@ -53,6 +54,19 @@
   flex-wrap: wrap;
   align-items: end;
   gap: 12px;
+}
+
+.toolbar > .tabs + .search {
+  flex: 1 1 260px;
+}
+
+.toolbar > .field {
+  flex: 1 1 11em;
+  max-width: 16em;
+}
+
+.columns > :only-child {
+  grid-column: 1 / -1;
 }
 
 .columns {

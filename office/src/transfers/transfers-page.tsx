@@ -19,7 +19,8 @@ const QUEUES = [
 ] as const;
 
 const EMPTY_MESSAGES: Record<TransferQueue, string> = {
-  undecided: 'No transfer is waiting for a decision.',
+  undecided:
+    'No transfer is waiting for a decision. Those still to be completed are under Approved.',
   approved: 'Approved transfers wait here until an administrator completes them.',
   completed: 'No transfer has been completed yet.',
   rejected: 'No transfer has been rejected or cancelled.',

@@ -64,9 +64,20 @@ export function WithdrawalActions({
           onSubmit={(body) => callApi(staffWithdrawalsApi.reinstateWithdrawal, { params, body })}
         />
       )}
+      {actions.includes('recordRefusal') && (
+        <ReasonDialog
+          trigger={{ label: 'Record refused', size, variant: size && 'text', tone: 'danger' }}
+          title={`Did the bank refuse ${subject}?`}
+          description="The money goes back into the pension, so record this only when the bank confirms that it will not pay."
+          help={REASON_HELP}
+          submitLabel="Record refused"
+          successMessage="Refusal recorded."
+          onSubmit={(body) => callApi(staffWithdrawalsApi.recordRefusal, { params, body })}
+        />
+      )}
       {actions.includes('recordPayment') && (
         <FormDialog
-          trigger={{ label: 'Record paid', size, tone: 'success' }}
+          trigger={{ label: 'Record paid', size, variant: size ? undefined : 'gradient' }}
           title={`Did the bank pay ${subject}?`}
           description={`Check ${withdrawal.reference} against the bank's report. This cannot be undone.`}
           schema={bankPaymentSchema}
@@ -77,17 +88,6 @@ export function WithdrawalActions({
         >
           {(form) => <TextField label="Bank's reference" {...form.bindField('bankReference')} />}
         </FormDialog>
-      )}
-      {actions.includes('recordRefusal') && (
-        <ReasonDialog
-          trigger={{ label: 'Record refused', size, variant: 'text', tone: 'danger' }}
-          title={`Did the bank refuse ${subject}?`}
-          description="The money goes back into the pension, so record this only when the bank confirms that it will not pay."
-          help={REASON_HELP}
-          submitLabel="Record refused"
-          successMessage="Refusal recorded."
-          onSubmit={(body) => callApi(staffWithdrawalsApi.recordRefusal, { params, body })}
-        />
       )}
     </Inline>
   );

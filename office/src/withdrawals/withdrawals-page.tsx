@@ -25,7 +25,8 @@ const QUEUES = [
 ] as const;
 
 const EMPTY_MESSAGES: Record<WithdrawalQueue, string> = {
-  submitted: 'No withdrawal is waiting for a decision.',
+  submitted:
+    'No withdrawal is waiting for a decision. Those still to be paid are under Approved and With the bank.',
   approved: 'Approved withdrawals wait here until they go into a payment file.',
   issued: "Withdrawals in a payment file wait here for the bank's answer.",
   paid: 'No withdrawal has been paid yet.',
