@@ -40,7 +40,8 @@ export function AgentPage(): ReactNode {
   const { data: summary } = query;
   const description = summary && (
     <>
-      {summary.email} · <span className="nowrap">{formatPhone(summary.phone ?? '')}</span>{' '}
+      {summary.email}{' '}
+      {summary.phone && <span className="nowrap">· {formatPhone(summary.phone)}</span>}{' '}
       <StatusLabel {...USER_STATUS_LABELS[summary.status]} />
     </>
   );

@@ -3,6 +3,7 @@ import { KYC_STATUS_LABELS } from '@rumbu/contract/api/kyc';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { staffBankAccountsApi, type PendingBankAccount } from '@rumbu/contract/staff/bank-accounts';
 import type { ReactNode } from 'react';
+import { CheckCircle } from 'react-feather';
 import { callApi } from '../api';
 import {
   ButtonLink,
@@ -61,7 +62,7 @@ export function BankAccountQueuePage(): ReactNode {
         label="Bank accounts to verify"
         query={pendingAccountsQuery}
         columns={COLUMNS}
-        empty={{ title: 'No accounts to verify' }}
+        empty={{ icon: CheckCircle, tone: 'success', title: 'No accounts to verify' }}
       />
     </Page>
   );

@@ -2,6 +2,7 @@ import { ADULT_AGE, formatDateTime } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { staffChildrenApi, type QueuedHandover } from '@rumbu/contract/staff/children';
 import type { ReactNode } from 'react';
+import { CheckCircle } from 'react-feather';
 import { callApi } from '../api';
 import { ButtonLink, Page, PagedTable, type Column } from '../kit';
 
@@ -32,7 +33,7 @@ export function HandoversPage(): ReactNode {
         label="Requested handovers"
         query={handoversQuery}
         columns={COLUMNS}
-        empty={{ title: 'No handovers are waiting' }}
+        empty={{ icon: CheckCircle, tone: 'success', title: 'No handovers are waiting' }}
       />
     </Page>
   );

@@ -12,7 +12,6 @@ import { Stack } from './layout';
 export interface DialogProps {
   title: string;
   description?: ReactNode;
-  size?: 'regular' | 'wide';
   /** When true, the first Escape warns and only the second closes. */
   hasUnsavedInput?: boolean;
   onClose: () => void;
@@ -23,7 +22,6 @@ export interface DialogProps {
 export function Dialog({
   title,
   description,
-  size,
   hasUnsavedInput,
   onClose,
   children,
@@ -49,13 +47,7 @@ export function Dialog({
   }
 
   return (
-    <dialog
-      ref={dialogRef}
-      className="dialog"
-      data-size={size}
-      aria-labelledby={titleId}
-      onCancel={handleCancel}
-    >
+    <dialog ref={dialogRef} className="dialog" aria-labelledby={titleId} onCancel={handleCancel}>
       <Stack>
         <div>
           <h2 id={titleId} className="dialog-title">

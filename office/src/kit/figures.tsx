@@ -1,3 +1,4 @@
+import { groupThousands } from '@rumbu/contract';
 import type { Tone } from '@rumbu/contract/design';
 import type { ReactNode } from 'react';
 
@@ -16,7 +17,7 @@ export function Figures({ items }: { items: readonly Figure[] }): ReactNode {
         <div key={label} className="card figure">
           <dt className="capitals">{label}</dt>
           <dd className="figure-value" data-tone={tone}>
-            {value}
+            {typeof value === 'number' ? groupThousands(String(value)) : value}
           </dd>
           {caption && <dd className="caption">{caption}</dd>}
         </div>

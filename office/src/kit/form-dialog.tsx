@@ -14,7 +14,7 @@ import { useToast } from './toast';
 
 const reasonFormSchema = z.object({ reason: reasonInputSchema });
 
-interface ActionDialogProps extends Pick<DialogProps, 'title' | 'description' | 'size'> {
+interface ActionDialogProps extends Pick<DialogProps, 'title' | 'description'> {
   /** The button that opens the dialog. */
   trigger: ButtonAppearance & { disabled?: boolean };
   submitLabel: string;
@@ -35,7 +35,7 @@ interface FormDialogProps<Values, Output> extends ActionDialogProps {
 function OpenFormDialog<Values extends FormikValues, Output>(
   props: FormDialogProps<Values, Output> & { onClose: () => void },
 ): ReactNode {
-  const { title, description, size, submitLabel, dismissLabel = 'Cancel', tone } = props;
+  const { title, description, submitLabel, dismissLabel = 'Cancel', tone } = props;
   const { schema, initialValues, successMessage, onSubmit, onClose, children } = props;
   const showToast = useToast();
   const form = useSchemaForm({
@@ -59,7 +59,6 @@ function OpenFormDialog<Values extends FormikValues, Output>(
     <Dialog
       title={title}
       description={description}
-      size={size}
       hasUnsavedInput={form.isDirty}
       onClose={dismissDialog}
     >

@@ -3,7 +3,7 @@ import { KYC_STATUS_LABELS } from '@rumbu/contract/api/kyc';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { staffKycApi, type KycQueueItem } from '@rumbu/contract/staff/kyc';
 import type { ReactNode } from 'react';
-import { UserCheck } from 'react-feather';
+import { CheckCircle, UserCheck } from 'react-feather';
 import { callApi } from '../api';
 import {
   ButtonLink,
@@ -75,10 +75,11 @@ export function KycQueuePage(): ReactNode {
         label="KYC submissions"
         query={query}
         columns={COLUMNS}
-        empty={{
-          icon: UserCheck,
-          title: filter === 'pending' ? 'Nobody is waiting' : 'No decisions here yet',
-        }}
+        empty={
+          filter === 'pending'
+            ? { icon: CheckCircle, tone: 'success', title: 'Nobody is waiting' }
+            : { icon: UserCheck, title: 'No decisions here yet' }
+        }
       />
     </Page>
   );

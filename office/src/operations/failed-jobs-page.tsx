@@ -44,20 +44,22 @@ const failedJobsQuery = createPagedQuery([jobsApi.listFailedJobs.path], (cursor)
 );
 
 export function FailedJobsPage(): ReactNode {
-  const failedCount = useInfiniteQuery(failedJobsQuery).data?.pages[0]?.failedCount;
+  const failedCount = useInfiniteQuery(failedJobsQuery).data?.pages[0]?.failedCount ?? 0;
   return (
     <Page
       title="Failed jobs"
       description="Mail, virus scans and timed work whose last attempt failed. Each is retried with growing pauses."
       actions={
-        <ConfirmDialog
-          trigger={{ label: 'Retry all', icon: RefreshCw, disabled: !failedCount }}
-          title="Retry every failed job now?"
-          description="Do this once the mail server or the scanner is back."
-          submitLabel="Retry now"
-          successMessage="The jobs are queued again."
-          onSubmit={() => callApi(jobsApi.retryFailedJobs)}
-        />
+        failedCount > 0 && (
+          <ConfirmDialog
+            trigger={{ label: 'Retry all', icon: RefreshCw }}
+            title="Retry every failed job now?"
+            description="Do this once the mail server or the scanner is back."
+            submitLabel="Retry now"
+            successMessage="The jobs are queued again."
+            onSubmit={() => callApi(jobsApi.retryFailedJobs)}
+          />
+        )
       }
     >
       <PagedTable

@@ -61,7 +61,9 @@
 /* A dialog can be rendered inside a table cell, whose text styles it must not inherit. */
 .dialog {
   width: min(100% - 32px, 500px);
+  max-width: none;
   padding: 24px;
+  overflow: hidden auto;
   border: 1px solid var(--hairline);
   border-radius: var(--radius-large);
   color: var(--text);
@@ -72,10 +74,6 @@
   text-align: start;
   white-space: normal;
   text-wrap: pretty;
-}
-
-.dialog[data-size='wide'] {
-  width: min(100% - 32px, 880px);
 }
 
 .dialog::backdrop {
@@ -91,6 +89,17 @@
 
 .dialog-title + p {
   margin-top: 6px;
+}
+
+@media (max-width: 360px) {
+  .dialog {
+    width: calc(100% - 16px);
+    padding-inline: 16px;
+  }
+
+  .dialog-title {
+    font-size: var(--font-section);
+  }
 }
 
 .toast-region {

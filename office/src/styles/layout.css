@@ -82,6 +82,13 @@
   }
 }
 
+/* In one column, the short summary comes before the long lists. */
+@container main (width < 880px) {
+  .columns[data-layout='aside'] > :last-child {
+    order: -1;
+  }
+}
+
 @container main (min-width: 880px) {
   .columns[data-layout='aside'] {
     grid-template-columns: minmax(0, 1fr) 360px;

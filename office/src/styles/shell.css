@@ -163,6 +163,7 @@
   align-content: end;
   gap: 12px;
   padding: 48px;
+  text-wrap: balance;
 }
 
 .signed-out .headline-card svg {
