@@ -4,7 +4,7 @@ import { postContribution } from '../../dev/factories/contributions';
 import { createEmployerUser } from '../../dev/factories/employers';
 import { createMember, createSampleUser } from '../../dev/factories/users';
 import { expect, test } from './support/fixtures';
-import { openOfficePage, signInToOffice, submitDialog } from './support/office';
+import { openOfficePage, signInToOffice, signOutOfOffice, submitDialog } from './support/office';
 
 async function signInAsAdministrator(page, stack) {
   await signInToOffice(page, stack, await createSampleUser(stack.dependencies, 'administrator'));
@@ -76,6 +76,13 @@ test("an administrator's page is not found for an employer", async ({ officePage
   await signInToOffice(officePage, stack, await createEmployerUser(stack.dependencies));
   await officePage.goto('/office/members');
   await expect(officePage.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+});
+
+test("signing out leaves the last user's page", async ({ officePage, stack }) => {
+  await signInAsAdministrator(officePage, stack);
+  await openOfficePage(officePage, 'Members');
+  await signOutOfOffice(officePage);
+  await expect(officePage).toHaveURL('/office/');
 });
 
 test('opening a queue updates its waiting count', async ({ officePage, stack }) => {

@@ -88,6 +88,7 @@ test("a new employer's payment reaches a member's Home", async ({ page, officePa
     await expect(officePage.getByRole('region', { name: 'How to pay' })).toContainText(
       '₦12,687.50',
     );
+    await expect(officePage.getByRole('link', { name: /^Remittances ?1 waiting$/ })).toBeVisible();
     await signOutOfOffice(officePage);
   });
 

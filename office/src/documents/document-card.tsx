@@ -8,8 +8,8 @@ import {
 import { staffDocumentsApi } from '@rumbu/contract/staff/documents';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, type ReactNode } from 'react';
-import { callApi } from '../api';
-import { Card, QueryView, StatusLabel } from '../kit';
+import { callApi, invalidateServerData } from '../api';
+import { Button, Card, Inline, QueryView, StatusLabel } from '../kit';
 import './document-card.css';
 
 const UNAVAILABLE_MESSAGES = {
@@ -72,6 +72,11 @@ export function DocumentCard({ document }: { document: DocumentSummary }): React
         mediaType && <DocumentPreview document={document} type={mediaType} />
       ) : (
         <p className="muted">{UNAVAILABLE_MESSAGES[scanStatus]}</p>
+      )}
+      {scanStatus === 'pending' && (
+        <Inline>
+          <Button label="Check again" size="small" onClick={invalidateServerData} />
+        </Inline>
       )}
     </Card>
   );

@@ -93,7 +93,7 @@ export function EnrolmentPage(): ReactNode {
           {preview.newCount > 0 && (
             <Card
               title="People to invite"
-              description={`Showing ${preview.firstRows.length} of ${preview.newCount}`}
+              description={`Showing ${preview.firstRows.length} of ${formatCount(preview.newCount, 'line')}`}
               actions={
                 <Button
                   label={`Invite ${formatCount(preview.newCount, 'person', 'people')}`}

@@ -31,7 +31,12 @@ export function Banner({ tone = 'info', title, message, action }: BannerProps): 
   );
 }
 
-/** Renders nothing without an error. Retry is offered unless the server refused the request. */
+/** A request that the server refused would be refused again. */
+export function isRetryable(error: unknown): boolean {
+  return !(error instanceof ApiError && error.kind === 'refused');
+}
+
+/** Renders nothing without an error. */
 export function ErrorBanner({
   error,
   onRetry,
@@ -40,7 +45,7 @@ export function ErrorBanner({
   onRetry?: () => unknown;
 }): ReactNode {
   if (!error) return null;
-  const canRetry = onRetry && !(error instanceof ApiError && error.kind === 'refused');
+  const canRetry = onRetry && isRetryable(error);
   return (
     <Banner
       tone="danger"

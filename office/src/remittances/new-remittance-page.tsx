@@ -80,7 +80,7 @@ export function NewRemittancePage(): ReactNode {
           {preview.totals.rowCount > 0 && (
             <Card
               title="Contributions"
-              description={`Showing ${preview.firstRows.length} of ${preview.totals.rowCount}`}
+              description={`Showing ${preview.firstRows.length} of ${formatCount(preview.totals.rowCount, 'line')}`}
             >
               <Table
                 label="Contributions"

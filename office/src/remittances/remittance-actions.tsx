@@ -27,6 +27,7 @@ export function RemittanceActions({ remittance }: { remittance: Remittance }): R
         title={`Cancel ${reference}?`}
         description={`Nothing will be posted. If you have already sent the money, write to ${supportEmail ?? 'us'} before you cancel.`}
         submitLabel="Cancel remittance"
+        successMessage="Remittance cancelled."
         dismissLabel="Keep it"
         tone="danger"
         onSubmit={() => callApi(remittancesApi.cancelRemittance, { params })}
@@ -41,6 +42,7 @@ export function RemittanceActions({ remittance }: { remittance: Remittance }): R
         title={`Reject ${reference}?`}
         help="The employer reads this."
         submitLabel="Reject"
+        successMessage="Remittance rejected."
         onSubmit={(body) => callApi(remittancesApi.rejectRemittance, { params, body })}
       />
       <FormDialog

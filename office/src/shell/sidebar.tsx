@@ -2,7 +2,7 @@ import { getErrorMessage } from '@rumbu/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { Home, LogOut, Menu } from 'react-feather';
-import { Link, NavLink } from 'react-router';
+import { Link, NavLink, useNavigate } from 'react-router';
 import { TwoLine, useToast } from '../kit';
 import { NAVIGATION_GROUPS, type NavigationEntry } from './section';
 import { signOut, useStaffUser } from './session';
@@ -28,8 +28,11 @@ function NavigationLink({ entry }: { entry: NavigationEntry }): ReactNode {
 function SidebarFooter(): ReactNode {
   const user = useStaffUser();
   const showToast = useToast();
+  const navigate = useNavigate();
   const signOutMutation = useMutation({
     mutationFn: signOut,
+    // The next user may have a role that cannot open this page.
+    onSuccess: () => navigate('/'),
     onError: (error) => showToast(`You are still signed in. ${getErrorMessage(error)}`, 'danger'),
   });
   return (

@@ -6,6 +6,7 @@ import {
 } from '@rumbu/contract/staff/spreadsheets';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { invalidateServerData } from '../api';
 
 const UPLOAD_TIMEOUT_MS = 5 * 60_000;
 
@@ -80,6 +81,7 @@ export function useSpreadsheetImport<Preview>(
   });
   const submission = useMutation({
     mutationFn: (bytes: Uint8Array) => steps.submitFile(createRequest(bytes)),
+    onSuccess: invalidateServerData,
   });
 
   return {

@@ -60,6 +60,11 @@
   flex: 1 1 260px;
 }
 
+/* The error below a field is as tall as the label above it. */
+.toolbar > .field:has(.field-error) + .button {
+  align-self: center;
+}
+
 .toolbar > .field {
   flex: 1 1 11em;
   max-width: 16em;

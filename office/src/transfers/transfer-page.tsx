@@ -1,5 +1,5 @@
 import { formatDate, formatNaira } from '@rumbu/contract';
-import { getTransferStatus } from '@rumbu/contract/api/transfers';
+import { getTransferStatus, OPEN_TRANSFER_STATES } from '@rumbu/contract/api/transfers';
 import { staffTransfersApi } from '@rumbu/contract/staff/transfers';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -37,7 +37,12 @@ export function TransferPage(): ReactNode {
                     { label: 'From', value: transfer.fromPfaName },
                     { label: 'To', value: transfer.toPfaName },
                     { label: "Member's reason", value: transfer.reason },
-                    { label: 'Expected by', value: formatDate(transfer.expectedDate) },
+                    {
+                      label: 'Expected by',
+                      value:
+                        OPEN_TRANSFER_STATES.some((state) => state === transfer.state) &&
+                        formatDate(transfer.expectedDate),
+                    },
                     {
                       label: 'Value to move',
                       value: completion && formatNaira(completion.totalValue),

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { createQuery } from '../api';
 import { Banner, ButtonLink } from '../kit';
+import { useStaffUser } from '../shell/session';
 
 export const payoutSummaryQuery = createQuery(staffWithdrawalsApi.getPayoutSummary);
 
@@ -25,6 +26,28 @@ export const PAYMENT_HOLD_NOTICES: Record<PaymentHold, { title: string; message:
       "The member's sign-in details changed. It stays out of payment files until the hold ends.",
   },
 };
+
+export function PaymentHoldNotice({ hold }: { hold: PaymentHold }): ReactNode {
+  const isAdministrator = useStaffUser().role === 'administrator';
+  return (
+    <Banner
+      tone="warning"
+      {...PAYMENT_HOLD_NOTICES[hold]}
+      action={
+        isAdministrator &&
+        hold === 'shortfall' && (
+          <ButtonLink
+            label="See shortfalls"
+            to="/reversals"
+            variant="text"
+            tone="warning"
+            size="small"
+          />
+        )
+      }
+    />
+  );
+}
 
 export function SecondAdministratorNotice(): ReactNode {
   const { data } = useQuery(payoutSummaryQuery);

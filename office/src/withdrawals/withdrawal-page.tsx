@@ -5,9 +5,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 import { createQuery } from '../api';
-import { Banner, Card, Columns, DetailList, Page, QueryView } from '../kit';
+import { Card, Columns, DetailList, Page, QueryView } from '../kit';
 import { RequesterLink, TimelineCard } from '../requests/request-parts';
-import { PAYMENT_HOLD_NOTICES } from './notices';
+import { PaymentHoldNotice } from './notices';
 import { WithdrawalActions } from './withdrawal-actions';
 import { WithdrawalStatus } from './withdrawal-status';
 
@@ -25,9 +25,7 @@ export function WithdrawalPage(): ReactNode {
       <QueryView query={query}>
         {(withdrawal) => (
           <>
-            {withdrawal.paymentHold && (
-              <Banner tone="warning" {...PAYMENT_HOLD_NOTICES[withdrawal.paymentHold]} />
-            )}
+            {withdrawal.paymentHold && <PaymentHoldNotice hold={withdrawal.paymentHold} />}
             <Columns>
               <Card title="Request">
                 <DetailList
