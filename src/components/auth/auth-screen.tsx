@@ -49,7 +49,11 @@ export function AuthScreen(props: AuthScreenProps): ReactNode {
           </View>
         </FormScrollView>
         {footer ? (
-          <View style={[styles.column, styles.footer, { paddingBottom }]}>{footer}</View>
+          <View
+            style={[styles.column, styles.footer, isTablet && styles.cardFooter, { paddingBottom }]}
+          >
+            {footer}
+          </View>
         ) : null}
       </KeyboardAvoider>
     </PageBackground>
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: SPACE[4] },
   card: { padding: SPACE[8], borderRadius: CORNER.large, boxShadow: ELEVATION.card },
   footer: { gap: SPACE[2], paddingHorizontal: SPACE[5], paddingTop: SPACE[3] },
+  cardFooter: { paddingHorizontal: SPACE[8] },
   heading: { alignItems: 'center', gap: SPACE[2], marginBottom: SPACE[1] },
   graphic: { marginBottom: SPACE[2] },
   message: { maxWidth: '100%' },

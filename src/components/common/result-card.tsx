@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure, HeadlineCard, Inline } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
 
 interface LabelledValue {
@@ -30,7 +31,7 @@ export function ResultCard({ headline, details, action }: ResultCardProps): Reac
         {action}
       </Inline>
       <View style={[styles.divider, { backgroundColor: onGradient }]} />
-      <Inline>
+      <Inline style={styles.details}>
         {details.map((detail) => (
           <Figure
             key={detail.label}
@@ -47,6 +48,7 @@ export function ResultCard({ headline, details, action }: ResultCardProps): Reac
 const styles = StyleSheet.create({
   headline: { flexGrow: 1, flexShrink: 1 },
   divider: { height: StyleSheet.hairlineWidth, opacity: 0.3 },
+  details: { columnGap: SPACE[4] },
   detail: { minWidth: '45%', flexShrink: 1 },
-  narrowDetail: { minWidth: '30%' },
+  narrowDetail: { minWidth: '25%' },
 });

@@ -6,19 +6,9 @@ import {
 } from '@rumbu/contract/api/transactions';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { QueryView } from '@/components/common/query-view';
-import {
-  Button,
-  Card,
-  DetailList,
-  ErrorBanner,
-  IconDisc,
-  StatusLabel,
-  Text,
-} from '@/components/ui';
-import { SPACE } from '@/constants/tokens';
+import { ReceiptCard } from '@/components/payments/receipt-card';
+import { Button, Card, DetailList, ErrorBanner, StatusLabel } from '@/components/ui';
 import { useDevice } from '@/contexts/device';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createReceiptQuery } from '@/services/transactions';
@@ -39,20 +29,14 @@ function ReceiptContent({ receipt }: { receipt: Receipt }): ReactNode {
   const reversalStatus = getReversalStatus(receipt);
   return (
     <>
-      <Card>
-        <View style={styles.summary}>
-          <IconDisc {...TRANSACTION_ICONS[receipt.kind]} size={56} />
-          <Text role="heading" variant="strong" tone="muted" align="center" style={styles.title}>
-            {getTransactionTitle(receipt)}
-          </Text>
-          <Text variant="figure" align="center">
-            {formatSignedNaira(getSignedAmount(receipt))}
-          </Text>
-          {reversalStatus && <StatusLabel {...reversalStatus} />}
-        </View>
-        <Divider />
-        <DetailList details={listPaymentDetails(receipt)} />
-      </Card>
+      <ReceiptCard
+        {...TRANSACTION_ICONS[receipt.kind]}
+        title={getTransactionTitle(receipt)}
+        amountText={formatSignedNaira(getSignedAmount(receipt))}
+        details={listPaymentDetails(receipt)}
+      >
+        {reversalStatus && <StatusLabel {...reversalStatus} />}
+      </ReceiptCard>
       <Card>
         <DetailList details={listPensionDetails(receipt)} />
       </Card>
@@ -66,8 +50,3 @@ export function ReceiptView({ transactionId }: { transactionId: string }): React
   const query = useScreenQuery(createReceiptQuery(transactionId));
   return <QueryView query={query}>{(receipt) => <ReceiptContent receipt={receipt} />}</QueryView>;
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: SPACE[1], paddingVertical: SPACE[1] },
-  title: { marginTop: SPACE[1] },
-});

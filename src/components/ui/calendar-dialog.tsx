@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import { SPACE } from '@/constants/tokens';
-import { Button } from './button';
 import { Dialog } from './dialog';
+import { IconButton } from './icon-button';
 
 registerTranslation('en-GB', enGB);
 
@@ -38,11 +38,15 @@ export function CalendarDialog(props: CalendarDialogProps): ReactNode {
           }}
         />
       </View>
-      <Button label="Cancel" variant="grey" onPress={onClose} />
+      <View style={styles.cancelButton}>
+        <IconButton icon="x" label="Cancel" onPress={onClose} />
+      </View>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  calendar: { height: 420, flexShrink: 1, marginHorizontal: -SPACE[4] },
+  // Six weeks take 436 points, which leaves a small phone no room for a button below them.
+  calendar: { height: 436, flexShrink: 1, margin: -SPACE[4] },
+  cancelButton: { position: 'absolute', top: SPACE[3], right: SPACE[2] },
 });

@@ -188,6 +188,7 @@ export const MEMBER_SCREENS = [
       route: 'schedule-form',
       taps: [byButton('Schedules'), byButton('New schedule')],
       marker: byTextbox('Amount'),
+      steps: { calendar: { taps: [byButton('Open calendar')], marker: byDialog('Start date') } },
     },
     cards: {
       route: 'cards',
