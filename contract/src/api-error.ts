@@ -37,6 +37,10 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+export function isNetworkError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'network';
+}
+
 /** True when the server refused the request itself, so that repeating it would fail again. */
 export function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.kind === 'refused';

@@ -1,4 +1,4 @@
-import { ApiError, getErrorMessage } from '@rumbu/contract';
+import { getErrorMessage, isNetworkError } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBanner, getErrorIcon, MessageView, Spinner } from '@/components/ui';
@@ -25,11 +25,14 @@ export function LoadingView(): ReactNode {
 /** The spinner, or the error with Retry, for a query that has no data yet. */
 export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactNode {
   if (!query.error) return <LoadingView />;
+  const errorMessage = getErrorMessage(query.error);
+  const isOffline = isNetworkError(query.error);
   return (
     <MessageView
       icon={getErrorIcon(query.error)}
       tone="danger"
-      title={getErrorMessage(query.error)}
+      title={isOffline ? errorMessage : 'This did not load'}
+      message={isOffline ? 'Check your signal or your data, then try again.' : errorMessage}
       action={{ label: 'Retry', isBusy: query.isFetching, onPress: () => void query.refetch() }}
     />
   );
@@ -37,8 +40,7 @@ export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactN
 
 /** Says that shown data could not be refreshed. The offline banner already covers a lost connection. */
 export function RefreshErrorBanner({ query }: { query: QueryState<unknown> }): ReactNode {
-  const isOffline = query.error instanceof ApiError && query.error.kind === 'network';
-  if (query.data === undefined || isOffline) return null;
+  if (query.data === undefined || isNetworkError(query.error)) return null;
   return <ErrorBanner error={query.error} onRetry={query.refetch} />;
 }
 

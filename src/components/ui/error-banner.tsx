@@ -1,10 +1,10 @@
-import { ApiError, getErrorMessage, isRefusal } from '@rumbu/contract';
+import { getErrorMessage, isNetworkError, isRefusal } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { Banner } from './banner';
 import type { IconName } from './icon';
 
 export function getErrorIcon(error: unknown): IconName {
-  return error instanceof ApiError && error.kind === 'network' ? 'wifi-off' : 'alert-circle';
+  return isNetworkError(error) ? 'wifi-off' : 'alert-circle';
 }
 
 /** Shows why an action failed, or nothing without an error. A refusal gets no Retry: it would repeat. */
