@@ -51,6 +51,13 @@ test('acceptance 8: a contribution queued offline is sent on reconnecting', asyn
   await expectQueuedThenCredited(page, stack);
 });
 
+test("a queued contribution is listed on its member's screen", async ({ page, stack }) => {
+  await goOfflineWithMember(page, stack);
+  await recordContribution(page, MEMBER, '10,000');
+  await pressButton(page, /Ready offline/);
+  await expect(getQueueRow(page, MEMBER, 'Queued')).toContainText('₦10,000.00');
+});
+
 test('acceptance 8: the same after a cold start with the API unreachable', async ({
   page,
   stack,

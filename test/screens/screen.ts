@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import type { NetworkFaults } from '../../dev/network-faults';
 import type { TestStack } from '../support/stack';
 
 export type Locate = (page: Page) => Locator;
@@ -59,6 +60,11 @@ export const byTextbox = createLocatorFactory('textbox');
 /** A button of the open dialog, whose name the covered screen may also use. */
 export function byDialogButton(name: string | RegExp): Locate {
   return (page) => page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
+
+/** Returns a `prepare` that sets `faults`, which then hold until another step clears them. */
+export function createFaultSetter(faults: Partial<NetworkFaults>): View['prepare'] {
+  return async (_page, stack) => Object.assign(stack.network, faults);
 }
 
 /** Names each entry of `screens` as `<prefix>-<key>` and applies `defaults` to it. */

@@ -3,10 +3,34 @@ import type { SectionLink } from '@/components/settings/link-section';
 
 /** The Dashboard's shortcuts, which More also lists. */
 export const WORK_LINKS = [
-  { title: 'Add member', icon: 'user-plus', tone: 'primary', href: '/add-member' },
-  { title: 'Day sheet', icon: 'clipboard', tone: 'info', href: '/day-sheet' },
-  { title: 'Commissions', icon: 'award', tone: 'success', href: '/commissions' },
-  { title: 'KYC review', icon: 'user-check', tone: 'warning', href: '/kyc-review' },
+  {
+    title: 'Add member',
+    subtitle: 'Enrol someone, even offline',
+    icon: 'user-plus',
+    tone: 'primary',
+    href: '/add-member',
+  },
+  {
+    title: 'Day sheet',
+    subtitle: 'What you recorded each day',
+    icon: 'clipboard',
+    tone: 'info',
+    href: '/day-sheet',
+  },
+  {
+    title: 'Commissions',
+    subtitle: 'What you earned each month',
+    icon: 'award',
+    tone: 'success',
+    href: '/commissions',
+  },
+  {
+    title: 'KYC review',
+    subtitle: 'Follow your members’ checks',
+    icon: 'user-check',
+    tone: 'warning',
+    href: '/kyc-review',
+  },
 ] as const satisfies readonly SectionLink[];
 
 export function openMember(memberId: string): void {

@@ -73,9 +73,8 @@ export async function fillNewMemberId(page: Page) {
   await pickPhoto(page, 'ID photo', 'id-card.jpg');
 }
 
-export async function fillNewMemberBank(page: Page, accountName: string) {
+export async function fillNewMemberBank(page: Page) {
   await fillBankAccount(page);
-  await page.getByRole('textbox', { name: 'Name on the account' }).fill(accountName);
   await selectOption(page, 'Pension fund administrator', 'Pensions');
   await page.getByRole('checkbox', { name: 'The member agrees' }).click();
 }
@@ -89,6 +88,6 @@ export async function registerNewMember(page: Page, email: string) {
   await pressButton(page, 'Continue');
   await pickPhoto(page, 'Selfie', 'selfie.jpg');
   await pressButton(page, 'Continue');
-  await fillNewMemberBank(page, 'Hauwa Garba');
+  await fillNewMemberBank(page);
   await pressButton(page, 'Register member');
 }

@@ -5,7 +5,15 @@ import {
   pickPhoto,
   restartApp,
 } from '../../e2e/support/agent';
-import { byButton, byDialog, byDialogButton, byTab, byTextbox, type StepDetails } from '../screen';
+import {
+  byButton,
+  byDialog,
+  byDialogButton,
+  byTab,
+  byTextbox,
+  createFaultSetter,
+  type StepDetails,
+} from '../screen';
 
 export const REGISTRATION_STEPS: StepDetails = {
   draft: {
@@ -31,7 +39,7 @@ export const REGISTRATION_STEPS: StepDetails = {
     submitLabel: 'Register member',
   },
   registered: {
-    prepare: (page) => fillNewMemberBank(page, 'Zara Bello'),
+    prepare: fillNewMemberBank,
     taps: [byButton('Register member')],
     marker: byButton('View member'),
   },
@@ -53,10 +61,11 @@ export const RECORDING_STEPS: StepDetails = {
     taps: [byDialogButton(/^Record/)],
     marker: (page) => page.getByText('You are offline'),
   },
-  'credited-receipt': {
-    async prepare(_page, stack) {
-      stack.network.isAirplaneMode = false;
-    },
-    marker: (page) => page.getByText("This contribution is in the member's pension."),
+  'offline-queue': { taps: [byButton('Done'), byTab('Queue')], marker: byButton('Send now') },
+  'sign-out': { taps: [byTab('More'), byButton('Sign out')], marker: byDialog('Sign out') },
+  sent: {
+    prepare: createFaultSetter({ isAirplaneMode: false }),
+    taps: [byDialogButton('Cancel'), byTab('Queue')],
+    marker: byButton('Amina Yusuf.*Sent'),
   },
 };

@@ -13,6 +13,7 @@ import {
   byHeading,
   byRadio,
   byTextbox,
+  createFaultSetter,
   type StepDetails,
 } from '../screen';
 
@@ -54,29 +55,33 @@ export const KYC_STEPS: StepDetails = {
     taps: [byButton('Pension fund administrator:'), byRadio('Baobab'), byButton('Send for review')],
     marker: byHeading('We are checking your details'),
   },
+  restrictions: {
+    taps: [byButton('Back'), byButton('Withdraw')],
+    marker: byHeading('How we work it out'),
+  },
 };
 
 export const PAYMENT_STEPS: StepDetails = {
   summary: { taps: [byRadio('₦10,000')], marker: byButton('Pay ₦10,150') },
   discard: { taps: [byButton('Close')], marker: byDialog('Discard') },
-  'card-page': {
+  unresolved: {
+    prepare: createFaultSetter({ isAirplaneMode: true }),
     taps: [byDialogButton('Keep editing'), byButton('Pay ₦')],
+    marker: byHeading('This payment is not finished'),
+  },
+  'card-page': {
+    prepare: createFaultSetter({ isAirplaneMode: false }),
+    // The offline banner has a Retry too.
+    taps: [(page) => page.getByRole('button', { name: 'Retry' }).last()],
     marker: (page) => page.frameLocator('iframe').getByLabel('Card number'),
   },
   failed: {
     prepare: (page) => submitCardPage(page, TEST_CARDS.declined),
     marker: byHeading('Payment failed'),
   },
-  unresolved: {
-    async prepare(_page, stack) {
-      stack.network.dropsNextRequest = true;
-    },
-    taps: [byButton('Retry')],
-    marker: byHeading('This payment is not finished'),
-  },
   successful: {
     async prepare(page) {
-      await page.getByRole('button', { name: 'Retry' }).last().click();
+      await pressButton(page, 'Retry');
       await submitCardPage(page);
     },
     marker: byHeading('Payment successful'),
@@ -91,12 +96,16 @@ export const WITHDRAWAL_STEPS: StepDetails = {
   },
   unresolved: {
     async prepare(page, stack) {
-      stack.network.dropsNextReply = true;
+      stack.network.isAirplaneMode = true;
       await confirmWithdrawal(page);
     },
     marker: byButton('Retry withdrawal'),
   },
-  result: { taps: [byButton('Retry withdrawal')], marker: byHeading('Progress') },
+  result: {
+    prepare: createFaultSetter({ isAirplaneMode: false }),
+    taps: [byButton('Retry withdrawal')],
+    marker: byHeading('Progress'),
+  },
 };
 
 export const ADD_CHILD_STEPS: StepDetails = {
@@ -109,9 +118,7 @@ export const ADD_CHILD_STEPS: StepDetails = {
     marker: (page) => page.getByText(/^PDF, /),
   },
   'stopped-upload': {
-    async prepare(_page, stack) {
-      stack.network.cutsUploadsHalfway = true;
-    },
+    prepare: createFaultSetter({ cutsUploadsHalfway: true }),
     taps: [byButton('Open account')],
     marker: byButton('Resume upload'),
   },

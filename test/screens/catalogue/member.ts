@@ -264,6 +264,20 @@ export const MEMBER_SCREENS = [
       steps: KYC_STEPS,
     },
   }),
+  ...defineMemberScreens('kyc.rejected@example.com', {
+    'kyc-rejected': {
+      route: 'home',
+      taps: [],
+      marker: byButton('See what to correct'),
+      steps: {
+        reason: {
+          taps: [byButton('See what to correct')],
+          marker: byButton('Correct and resubmit'),
+        },
+        correction: { taps: [byButton('Correct and resubmit')], marker: byTextbox('National ID') },
+      },
+    },
+  }),
   ...defineMemberScreens('retiring@example.com', {
     'early-withdrawal': {
       route: 'withdraw',

@@ -64,6 +64,12 @@ export const SIGNED_OUT_SCREENS = defineScreens(
       prepare: (page, stack) => passEmailCode(page, stack, 'first@example.com'),
       taps: [],
       marker: byHeading('Choose a PIN'),
+      steps: {
+        repeat: {
+          prepare: (page) => enterPin(page, SAMPLE_PIN),
+          marker: byHeading('Confirm your PIN'),
+        },
+      },
     },
     pin: {
       route: 'pin',

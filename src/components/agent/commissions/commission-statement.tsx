@@ -17,7 +17,8 @@ import {
   StatusLabel,
   Text,
 } from '@/components/ui';
-import { GUTTER, TOUCH_TARGET } from '@/constants/tokens';
+import { CORNER, GUTTER, SPACE, TOUCH_TARGET } from '@/constants/tokens';
+import { usePalette } from '@/contexts/appearance';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { createCommissionListQuery, createCommissionTotalsQuery } from '@/services/commissions';
@@ -77,9 +78,10 @@ function MonthLines({ month }: { month: string }): ReactNode {
 export function CommissionStatement(): ReactNode {
   const currentMonth = toMonth(toLocalDate(new Date()));
   const [month, setMonth] = useState(currentMonth);
+  const backgroundColor = usePalette().tones.neutral.tint;
   return (
     <>
-      <Inline style={styles.stepper}>
+      <Inline style={[styles.stepper, { backgroundColor }]}>
         <IconButton
           icon="chevron-left"
           label="Previous month"
@@ -104,7 +106,7 @@ export function CommissionStatement(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stepper: { paddingHorizontal: GUTTER },
+  stepper: { marginHorizontal: GUTTER, marginBottom: SPACE[3], borderRadius: CORNER.round },
   month: { flex: 1 },
   next: { width: TOUCH_TARGET },
 });

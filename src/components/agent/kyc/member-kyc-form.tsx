@@ -59,7 +59,7 @@ export function MemberKycForm({ memberId, kyc }: { memberId: string; kyc: Member
       submitLabel="Send for review"
     >
       {rejectReason !== null && (
-        <Banner tone="danger" title="What to correct" message={rejectReason} />
+        <Banner tone="warning" title="What to correct" message={rejectReason} />
       )}
       <NationalIdField {...form.bindField('nationalId')} />
       <BankAndPfaFields bindField={form.bindField} isPfaLocked={previous?.isPfaLocked} />

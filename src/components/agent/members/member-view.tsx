@@ -24,6 +24,7 @@ import { openMemberKyc, openRecordContribution } from '../navigation';
 import { ItemDetail } from '../queue/item-detail';
 import { ActivationCard } from './activation-card';
 import { ContributionBlockedBanner, KycRejectedBanner } from './member-banners';
+import { UnsentContributions } from './unsent-contributions';
 
 function MemberRows({ member }: { member: MemberDetail }): ReactNode {
   const { members } = useAgentWorkspace();
@@ -86,6 +87,7 @@ function MemberContent({ member }: { member: MemberDetail }): ReactNode {
           onPress={() => openRecordContribution(id)}
         />
       )}
+      <UnsentContributions memberId={id} />
       <MemberRows member={member} />
       {activationEmail !== null && <ActivationCard memberId={id} email={activationEmail} />}
       <Section title="Recent transactions">

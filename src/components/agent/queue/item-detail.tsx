@@ -6,7 +6,7 @@ import type { RegistrationItem } from '@/offline/agent/queue-items';
 import { openMember, openRecordContribution } from '../navigation';
 import { ContributionReceipt } from '../record/contribution-receipt';
 import { ItemActions } from './item-actions';
-import { explainContribution, getItemName, getItemStatus } from './item-status';
+import { getItemName, getItemStatus } from './item-status';
 
 const REGISTRATION_EXPLANATIONS = {
   draft: { title: 'Registration not finished', message: 'Continue the draft to send it.' },
@@ -23,8 +23,10 @@ const REGISTRATION_EXPLANATIONS = {
 
 function RegistrationSummary({ item }: { item: RegistrationItem }): ReactNode {
   const { id, state, values, createdAt } = item;
+  const { icon, tone } = getItemStatus(item);
   return (
     <>
+      <MessageView icon={icon} tone={tone} {...REGISTRATION_EXPLANATIONS[state]} />
       <Card>
         <DetailList
           details={[
@@ -56,16 +58,16 @@ export function ItemDetail({ itemId }: { itemId: string }): ReactNode {
   if (!item) {
     return <MessageView icon="trash-2" tone="neutral" title="This is no longer in the queue" />;
   }
-  const { icon, tone } = getItemStatus(item);
-  const isContribution = item.kind === 'contribution';
-  const explanation = isContribution
-    ? explainContribution(item)
-    : REGISTRATION_EXPLANATIONS[item.state];
-  const message = (item.state === 'failed' && item.lastError) || explanation.message;
   return (
     <>
-      <Banner icon={icon} tone={tone} title={explanation.title} message={message} />
-      {isContribution ? <ContributionReceipt item={item} /> : <RegistrationSummary item={item} />}
+      {item.state === 'failed' && item.lastError ? (
+        <Banner tone="danger" message={item.lastError} />
+      ) : null}
+      {item.kind === 'contribution' ? (
+        <ContributionReceipt item={item} />
+      ) : (
+        <RegistrationSummary item={item} />
+      )}
       {item.state !== 'sent' && <ItemActions item={item} />}
     </>
   );

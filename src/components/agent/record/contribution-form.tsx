@@ -75,7 +75,9 @@ export function ContributionForm({ member, reference, policy }: ContributionForm
           options={agentChannels.map((value) => ({ value, label: PAYMENT_CHANNEL_LABELS[value] }))}
         />
       </FieldFrame>
-      <FeeSummary amountText={form.values.amount} />
+      <Section title="Summary">
+        <FeeSummary amountText={values.amount} />
+      </Section>
       <Section title="The member pays the total into">
         <Card>
           <DetailList

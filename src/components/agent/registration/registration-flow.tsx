@@ -21,6 +21,8 @@ function RegistrationForm({ id, item }: { id: string; item?: RegistrationItem })
   const isSaved = item !== undefined && !draft.saveError;
 
   function openStep(value: RegistrationStep['value'], stepWarning?: string): void {
+    const { fullName, accountName } = draft.getValues();
+    if (value === 'bank' && fullName && !accountName) draft.changeValues({ accountName: fullName });
     setStep(REGISTRATION_STEPS.find((candidate) => candidate.value === value) ?? step);
     setWarning(stepWarning);
   }

@@ -20,7 +20,7 @@ export function StepFields({ step, draftId, bindField }: StepFieldsProps): React
         <PersonalDetailsFields
           bindField={bindField}
           hasAutofill={false}
-          emailHelp="The member's own address. They activate their sign-in from it."
+          emailHelp="Their own address, for activating their sign-in."
         />
       );
     case 'id':
