@@ -15,6 +15,13 @@ async function revokeTarget(target: RevokeTarget): Promise<void> {
   await invalidateServerData();
 }
 
+function listCurrentFirst(devices: SignedInDevice[], currentSessionId: string): SignedInDevice[] {
+  return [
+    ...devices.filter(({ id }) => id === currentSessionId),
+    ...devices.filter(({ id }) => id !== currentSessionId),
+  ];
+}
+
 export default function DevicesScreen(): ReactNode {
   const query = useScreenQuery(devicesQuery);
   const [target, setTarget] = useState<RevokeTarget | null>(null);
@@ -27,7 +34,7 @@ export default function DevicesScreen(): ReactNode {
       <QueryView query={query}>
         {({ items, currentSessionId }) => (
           <>
-            {items.map((device) => (
+            {listCurrentFirst(items, currentSessionId).map((device) => (
               <DeviceCard
                 key={device.id}
                 device={device}

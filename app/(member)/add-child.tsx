@@ -29,7 +29,7 @@ export default function AddChildScreen(): ReactNode {
   return (
     <Screen {...ADD_CHILD_HEADER}>
       {query.data && !ownAccount ? (
-        <KycRequired message="Open your own pension, then add one for your child." />
+        <KycRequired message="You can then open one for your child." />
       ) : (
         <QueryFallback query={query} />
       )}

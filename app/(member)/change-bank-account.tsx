@@ -49,7 +49,11 @@ export default function ChangeBankAccountScreen(): ReactNode {
         {({ banks }) => (
           <>
             <BankAccountFields bindField={form.bindField} banks={banks} />
-            <PinField {...form.bindField('pin')} onSubmitEditing={form.submitForm} />
+            <PinField
+              help="The 6 digits that you use to unlock Rumbu."
+              {...form.bindField('pin')}
+              onSubmitEditing={form.submitForm}
+            />
           </>
         )}
       </QueryView>

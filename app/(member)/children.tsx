@@ -16,25 +16,23 @@ const ADD_CHILD_ACTION: ButtonProps = {
 
 export default function ChildrenScreen(): ReactNode {
   const query = useScreenQuery({ ...childrenQuery, staleTime: 0 });
-  const hasChildren = Boolean(query.data?.children.length);
   return (
     <Screen
       overline="Family"
       title="Children"
       onRefresh={query.refetch}
       size="wide"
-      mainAction={hasChildren ? ADD_CHILD_ACTION : undefined}
+      mainAction={query.data && ADD_CHILD_ACTION}
     >
       <QueryView query={query}>
         {({ children }) =>
-          hasChildren ? (
+          children.length > 0 ? (
             <ChildList items={children} />
           ) : (
             <MessageView
               icon="smile"
               title="No children yet"
               message={`Open a pension for your child. It grows with them and becomes theirs at ${ADULT_AGE}.`}
-              action={ADD_CHILD_ACTION}
             />
           )
         }

@@ -35,10 +35,13 @@ function createFormValues(
 export default function ScheduleFormScreen(): ReactNode {
   const params = useLocalSearchParams<Params>();
   const query = useScreenQuery(schedulesQuery);
-  const title = params.scheduleId ? 'Edit schedule' : 'New schedule';
+  const header = {
+    overline: 'Schedules',
+    title: params.scheduleId ? 'Edit schedule' : 'New schedule',
+  };
   if (!query.data) {
     return (
-      <Screen title={title}>
+      <Screen {...header}>
         <QueryFallback query={query} />
       </Screen>
     );
@@ -47,11 +50,11 @@ export default function ScheduleFormScreen(): ReactNode {
   const schedule = schedules.find(({ id }) => id === params.scheduleId);
   if (params.scheduleId && !schedule) return <Redirect href="/schedules" />;
   return (
-    <FundingGate title={title}>
+    <FundingGate {...header}>
       {(options) => (
         <ScheduleForm
           {...options}
-          title={title}
+          header={header}
           today={today}
           schedule={schedule}
           initialValues={

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { NoAccountView } from '@/components/plan/no-account-view';
+import { KycRequired } from '@/components/kyc/kyc-required';
 import { StatementForm, STATEMENTS_HEADER } from '@/components/statements/statement-form';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { accountsQuery } from '@/services/accounts';
@@ -16,7 +16,7 @@ export default function StatementsScreen(): ReactNode {
   return (
     <Screen {...STATEMENTS_HEADER}>
       <QueryView query={query}>
-        {() => <NoAccountView icon="file-text" title="No statements yet" />}
+        {() => <KycRequired message="You can then download a statement for any dates." />}
       </QueryView>
     </Screen>
   );

@@ -17,13 +17,20 @@ export default function TransfersScreen(): ReactNode {
       overline="Move your pension"
       isScrollable={false}
       footer={
-        <Button label="New transfer" size="large" onPress={() => router.push('/new-transfer')} />
+        query.data && (
+          <Button
+            label="New transfer"
+            icon="plus"
+            size="large"
+            onPress={() => router.push('/new-transfer')}
+          />
+        )
       }
     >
       <PagedList
         query={query}
         header={<CurrentPfaCard pfaName={query.data?.pages[0]?.currentPfaName} />}
-        getGroupTitle={(transfer) => formatDateTime(transfer.createdAt)}
+        getGroupTitle={(transfer) => `Requested ${formatDateTime(transfer.createdAt)}`}
         renderRow={(transfer) => <TransferCard transfer={transfer} />}
         empty={
           <MessageView

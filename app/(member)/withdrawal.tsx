@@ -16,7 +16,7 @@ export default function WithdrawalScreen(): ReactNode {
       overline="Withdrawals"
       title="Your withdrawal"
       onRefresh={query.refetch}
-      footer={<Button label="Done" size="large" onPress={goBack} />}
+      footer={query.data && <Button label="Done" size="large" onPress={goBack} />}
     >
       <QueryView query={query}>
         {(withdrawal) => <WithdrawalDetails withdrawal={withdrawal} />}

@@ -4,11 +4,17 @@ import { ListDetail } from '@/components/common/list-detail';
 import { PagedList } from '@/components/common/paged-list';
 import { QueryView } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { MessageView } from '@/components/ui';
+import { MessageView, type ButtonProps } from '@/components/ui';
 import { WithdrawalDetails } from '@/components/withdrawals/withdrawal-details';
 import { openWithdrawal, WithdrawalRow } from '@/components/withdrawals/withdrawal-row';
 import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { createWithdrawalQuery, withdrawalsQuery } from '@/services/withdrawals';
+
+const NEW_WITHDRAWAL_ACTION: ButtonProps = {
+  label: 'New withdrawal',
+  icon: 'plus',
+  onPress: () => router.dismissTo('/withdraw'),
+};
 
 function WithdrawalPane({ withdrawalId }: { withdrawalId: string }): ReactNode {
   const query = useScreenQuery(createWithdrawalQuery(withdrawalId));
@@ -27,11 +33,7 @@ export default function WithdrawalsScreen(): ReactNode {
       overline="Money you have taken out"
       size="wide"
       isScrollable={false}
-      mainAction={{
-        label: 'New withdrawal',
-        icon: 'plus',
-        onPress: () => router.dismissTo('/withdraw'),
-      }}
+      mainAction={query.data && NEW_WITHDRAWAL_ACTION}
     >
       <ListDetail
         openDetail={openWithdrawal}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/common/query-view';
-import { Card, Section, Text } from '@/components/ui';
+import { Card, Row, Section } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createValueHistoryQuery } from '@/services/reports';
 import { ValueChart } from './value-chart';
@@ -14,17 +14,24 @@ export function ValueHistoryCard({ accountId, ...chartProps }: ValueHistoryCardP
   const query = useScreenQuery(createValueHistoryQuery(accountId));
   return (
     <Section title="Value over time">
-      <Card>
-        <QueryView query={query}>
-          {({ valuations }) =>
-            valuations.length > 0 ? (
+      <QueryView query={query}>
+        {({ valuations }) =>
+          valuations.length > 0 ? (
+            <Card>
               <ValueChart {...chartProps} label="Value over time" valuations={valuations} />
-            ) : (
-              <Text tone="muted">Growth shows here after the first contribution.</Text>
-            )
-          }
-        </QueryView>
-      </Card>
+            </Card>
+          ) : (
+            <Card variant="rows">
+              <Row
+                icon="trending-up"
+                tone="neutral"
+                title="No growth yet"
+                subtitle="It shows here after the first contribution."
+              />
+            </Card>
+          )
+        }
+      </QueryView>
     </Section>
   );
 }

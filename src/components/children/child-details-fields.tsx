@@ -1,3 +1,4 @@
+import { addCalendarMonths, ADULT_AGE, toLocalDate } from '@rumbu/contract';
 import type { ChildDetails } from '@rumbu/contract/api/children';
 import type { FieldBinding } from '@rumbu/contract/react/use-schema-form';
 import type { ReactNode } from 'react';
@@ -8,6 +9,7 @@ interface ChildDetailsFieldsProps {
 }
 
 export function ChildDetailsFields({ bindField }: ChildDetailsFieldsProps): ReactNode {
+  const today = toLocalDate(new Date());
   return (
     <>
       <TextField
@@ -19,7 +21,12 @@ export function ChildDetailsFields({ bindField }: ChildDetailsFieldsProps): Reac
         autoComplete="off"
         autoCorrect={false}
       />
-      <CalendarField {...bindField('dateOfBirth')} label="Date of birth" />
+      <CalendarField
+        {...bindField('dateOfBirth')}
+        label="Date of birth"
+        minDate={addCalendarMonths(today, -12 * ADULT_AGE)}
+        maxDate={today}
+      />
     </>
   );
 }

@@ -75,13 +75,6 @@ export function ChildDocuments({ child }: { child: Child }): ReactNode {
           message="The last file did not pass our virus scan. Choose another copy or take a photo."
         />
       )}
-      {uploadedDocuments.length > 0 && (
-        <Card variant="rows">
-          {uploadedDocuments.map((document) => (
-            <DocumentRow key={document.id} document={document} />
-          ))}
-        </Card>
-      )}
       {(needsFile || (canAdd && isAdding)) && (
         <PhotoField
           kind="birthCert"
@@ -92,6 +85,13 @@ export function ChildDocuments({ child }: { child: Child }): ReactNode {
             setIsAdding(false);
           }}
         />
+      )}
+      {uploadedDocuments.length > 0 && (
+        <Card variant="rows">
+          {uploadedDocuments.map((document) => (
+            <DocumentRow key={document.id} document={document} />
+          ))}
+        </Card>
       )}
     </Section>
   );

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardGrid } from '@/components/common/card-grid';
 import { Card, Figure, Inline } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 import { ChildCard } from './child-card';
 
@@ -14,7 +15,7 @@ export function ChildList({ items }: { items: readonly Child[] }): ReactNode {
   return (
     <>
       <Card tone="primary">
-        <Inline>
+        <Inline style={styles.figures}>
           <Figure
             label="Saved for them"
             value={maskAmounts(formatNaira(totalValue))}
@@ -40,4 +41,7 @@ export function ChildList({ items }: { items: readonly Child[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: '45%', flexShrink: 1 } });
+const styles = StyleSheet.create({
+  figures: { columnGap: SPACE[6] },
+  figure: { minWidth: '40%', flexShrink: 1 },
+});

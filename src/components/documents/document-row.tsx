@@ -11,7 +11,7 @@ import { fromByteArray } from 'base64-js';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { Button, Dialog, ErrorBanner, Row, StatusLabel } from '@/components/ui';
+import { Button, Dialog, ErrorBanner, Row } from '@/components/ui';
 import { useDevice } from '@/contexts/device';
 import { downloadDocument } from '@/services/documents';
 import { formatFileSize } from '@/utils/file-size';
@@ -43,10 +43,9 @@ export function DocumentRow({ document }: { document: DocumentSummary }): ReactN
         trailing={
           download.isPending ? <ActivityIndicator aria-label="Opening" size={20} /> : undefined
         }
+        status={SCAN_STATUS_LABELS[scanStatus]}
         onPress={openDocument}
-      >
-        <StatusLabel {...SCAN_STATUS_LABELS[scanStatus]} />
-      </Row>
+      />
       <ErrorBanner error={download.error} onRetry={openDocument} />
       {download.data && (
         <Dialog title={title} onClose={download.reset}>

@@ -24,6 +24,7 @@ export function LinkCard({ link }: { link: EmployerRelation }): ReactNode {
       />
       {isDialogOpen && (
         <QuestionDialog
+          icon="briefcase"
           tone="danger"
           title={`End your link with ${employerName}?`}
           message="They will no longer see or decide your requests, or send new payments for you. What they have paid stays yours."

@@ -38,6 +38,8 @@ export function RequestCard({ request }: { request: EmployerRelation }): ReactNo
       )}
       {openDialog === 'decline' && (
         <QuestionDialog
+          icon="briefcase"
+          tone="neutral"
           title={`Decline ${employerName}?`}
           message="They are not told. If you change your mind, ask them to invite you again."
           confirmLabel="Decline request"

@@ -34,7 +34,7 @@ function getStatusMessage({
         icon: 'clock',
         title: 'We are checking your details',
         message: 'We will tell you here and by email. Your pension is already open.',
-        action: { label: 'Add funds', onPress: () => router.push('/add-fund') },
+        action: { label: 'Add funds', onPress: () => router.replace('/add-fund') },
       };
     case 'verified':
       return {
@@ -63,10 +63,9 @@ function SubmittedDetails({ submission }: { submission: SubmittedKyc }): ReactNo
         icon="home"
         title="Bank account"
         subtitle={`${bankName} •••• ${accountNumber.slice(-4)}`}
+        status={KYC_STATUS_LABELS[status]}
         onPress={() => router.push('/bank-account')}
-      >
-        <StatusLabel {...KYC_STATUS_LABELS[status]} />
-      </Row>
+      />
       <Row icon="briefcase" title="Pension fund administrator" subtitle={submission.pfaName} />
     </Card>
   );
@@ -88,21 +87,23 @@ export function KycStatusScreen(props: KycStatusScreenProps): ReactNode {
       headerAction={<StatusLabel {...statusLabel} />}
       onRefresh={onRefresh}
     >
-      <Card>
-        <MessageView {...getStatusMessage(props)} tone={statusLabel.tone} />
-      </Card>
       <Columns
         start={
-          <Section title="What you sent">
-            <SubmittedDetails submission={submission} />
-          </Section>
+          <Card>
+            <MessageView {...getStatusMessage(props)} tone={statusLabel.tone} />
+          </Card>
         }
         end={
-          <Section title="History">
-            <Card>
-              <KycHistory events={events} />
-            </Card>
-          </Section>
+          <>
+            <Section title="What you sent">
+              <SubmittedDetails submission={submission} />
+            </Section>
+            <Section title="History">
+              <Card>
+                <KycHistory events={events} />
+              </Card>
+            </Section>
+          </>
         }
       />
     </Screen>

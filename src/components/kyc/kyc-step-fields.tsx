@@ -21,7 +21,7 @@ function IdentityStep({ kycForm: { form }, previous }: StepProps): ReactNode {
     <>
       <Text tone="muted">
         {previous
-          ? `Type your number again. Last time you sent ${previous.maskedNationalId}.`
+          ? `Type your number again. The last one ended in ${previous.maskedNationalId.slice(-4)}.`
           : 'We check who you are, so that only you can ever collect this pension.'}
       </Text>
       <NationalIdField {...form.bindField('nationalId')} />

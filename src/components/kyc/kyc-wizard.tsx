@@ -34,7 +34,11 @@ function KycStepScreen({
       overline={`Step ${stepIndex + 1} of ${stepCount}`}
       title={KYC_STEPS[stepName].title}
       onNavigate={previousStepName && (() => setStepName(previousStepName))}
-      headerAction={stepIndex > 0 && <IconButton icon="x" label="Finish later" onPress={goBack} />}
+      headerAction={
+        stepIndex > 0 && (
+          <IconButton icon="x" label="Finish later" variant="grey" onPress={goBack} />
+        )
+      }
       footer={
         <>
           {progress && (

@@ -1,11 +1,10 @@
 import type { Account } from '@rumbu/contract/api/accounts';
 import type { SavedCard } from '@rumbu/contract/api/payments';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { PageHeaderProps } from '@/components/common/page-header';
 import { QueryFallback } from '@/components/common/query-view';
 import { Screen } from '@/components/common/screen';
-import { MessageView } from '@/components/ui';
+import { KycRequired } from '@/components/kyc/kyc-required';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { accountsQuery } from '@/services/accounts';
 import { cardsQuery } from '@/services/payments';
@@ -44,11 +43,9 @@ export function FundingGate({ children, ...header }: FundingGateProps): ReactNod
   if (ownAccount) return children({ ownAccountId: ownAccount.id, accounts, cards });
   return (
     <Screen {...header}>
-      <MessageView
-        icon="user-check"
-        title="Open your pension first"
+      <KycRequired
         message="Send us your identity details. You can pay in straight away, while we check them."
-        action={{ label: 'Verify your identity', onPress: () => router.replace('/kyc') }}
+        navigationMethod="replace"
       />
     </Screen>
   );

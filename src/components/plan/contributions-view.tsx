@@ -4,11 +4,11 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { AccountField } from '@/components/common/account-field';
 import { QueryView } from '@/components/common/query-view';
+import { KycRequired } from '@/components/kyc/kyc-required';
 import { ChipGroup } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import { createContributionChartQuery } from '@/services/reports';
 import { ContributionReport } from './contribution-report';
-import { NoAccountView } from './no-account-view';
 
 const PERIOD_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -50,7 +50,7 @@ function AccountContributions({ accountId }: { accountId: string }): ReactNode {
 export function ContributionsView({ accounts }: { accounts: readonly Account[] }): ReactNode {
   const [selectedId, setSelectedId] = useState<string>();
   const account = accounts.find(({ id }) => id === selectedId) ?? accounts[0];
-  if (!account) return <NoAccountView icon="bar-chart-2" title="No contributions yet" />;
+  if (!account) return <KycRequired message="Your chart starts with your first contribution." />;
   return (
     <>
       <AccountField accounts={accounts} value={account.id} onChange={setSelectedId} />

@@ -2,7 +2,9 @@ import { formatDate, formatDateTime } from '@rumbu/contract';
 import type { Restriction } from '@rumbu/contract/api/requests';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Banner, type Action } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Row, Text, type Action } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
 
 const REMEDY_ACTIONS: Record<NonNullable<Restriction['remedy']>, Action> = {
   kyc: { label: 'Verify your identity', onPress: () => router.push('/kyc') },
@@ -18,15 +20,27 @@ function describeRestriction({ advice, endsAt }: Restriction): string {
   return `${advice} This wait ends on ${hasTime ? formatDateTime(endsAt) : formatDate(endsAt)}.`;
 }
 
-export function RestrictionList({ restrictions }: { restrictions: Restriction[] }): ReactNode {
-  return restrictions.map((restriction) => (
-    <Banner
-      key={restriction.code}
-      tone="warning"
-      icon={restriction.endsAt ? 'clock' : 'info'}
-      title={restriction.title}
-      message={describeRestriction(restriction)}
-      action={restriction.remedy ? REMEDY_ACTIONS[restriction.remedy] : undefined}
-    />
-  ));
+function RestrictionRow({ restriction }: { restriction: Restriction }): ReactNode {
+  const { title, endsAt, remedy } = restriction;
+  return (
+    <Row icon={endsAt ? 'clock' : 'info'} tone="warning" title={title}>
+      <Text tone="muted">{describeRestriction(restriction)}</Text>
+      {remedy && <Button {...REMEDY_ACTIONS[remedy]} variant="outline" style={styles.remedy} />}
+    </Row>
+  );
 }
+
+export function RestrictionList({ restrictions }: { restrictions: Restriction[] }): ReactNode {
+  if (restrictions.length === 0) return null;
+  return (
+    <Card variant="rows" role="status" aria-live="polite">
+      {restrictions.map((restriction) => (
+        <RestrictionRow key={restriction.code} restriction={restriction} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  remedy: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACE[2] },
+});

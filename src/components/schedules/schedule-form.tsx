@@ -3,6 +3,7 @@ import { FREQUENCY_LABELS, getLatestStartDate } from '@rumbu/contract/api/schedu
 import type { ReactNode } from 'react';
 import { AccountField } from '@/components/common/account-field';
 import { DiscardGuard } from '@/components/common/discard-guard';
+import type { PageHeaderProps } from '@/components/common/page-header';
 import { Screen } from '@/components/common/screen';
 import { ContributionFields } from '@/components/payments/contribution-fields';
 import { FeeSummary } from '@/components/payments/fee-summary';
@@ -28,10 +29,10 @@ const FREQUENCY_OPTIONS = SCHEDULE_FREQUENCIES.map((value) => ({
   label: FREQUENCY_LABELS[value],
 }));
 
-type ScheduleFormProps = ScheduleFormOptions & FundingOptions & { title: string };
+type ScheduleFormProps = ScheduleFormOptions & FundingOptions & { header: PageHeaderProps };
 
 export function ScheduleForm(props: ScheduleFormProps): ReactNode {
-  const { title, accounts, cards, today, schedule } = props;
+  const { header, accounts, cards, today, schedule } = props;
   const { form, flow, nextRunDate, finishPayment } = useScheduleForm(props);
   const { amount, frequency, cardId, prepaidRunDate } = form.values;
   const isPrepaid = prepaidRunDate !== undefined;
@@ -60,7 +61,7 @@ export function ScheduleForm(props: ScheduleFormProps): ReactNode {
 
   return (
     <PaymentFlowView flow={flow} finishLabel="Continue to schedule" onFinish={finishPayment}>
-      <Screen title={title} footer={footer}>
+      <Screen {...header} footer={footer}>
         {flow.step.name === 'form' && <PendingPaymentsBanner />}
         {isPrepaid && cardId !== null && (
           <Banner

@@ -10,7 +10,9 @@ import type { Schedule } from '@rumbu/contract/api/schedules';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardGrid } from '@/components/common/card-grid';
-import { Card, Figure, IconDisc, MessageView, Text } from '@/components/ui';
+import { Card, Figure, Icon, MessageView, Text } from '@/components/ui';
+import { CORNER, SPACE } from '@/constants/tokens';
+import { usePalette } from '@/contexts/appearance';
 import { ScheduleCard } from './schedule-card';
 
 const RUNS_PER_YEAR: Record<ScheduleFrequency, number> = { weekly: 52, monthly: 12 };
@@ -22,6 +24,7 @@ export function ScheduleList({
   schedules: Schedule[];
   today: string;
 }): ReactNode {
+  const backgroundColor = usePalette().card;
   if (schedules.length === 0) {
     return (
       <MessageView
@@ -37,7 +40,9 @@ export function ScheduleList({
   return (
     <>
       <Card tone="primary" style={styles.summary}>
-        <IconDisc icon="trending-up" size={56} />
+        <View style={[styles.disc, { backgroundColor }]}>
+          <Icon name="trending-up" tone="primary" size={24} />
+        </View>
         <View style={styles.figures}>
           <Figure
             label="Scheduled over a year"
@@ -61,5 +66,6 @@ export function ScheduleList({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center' },
+  disc: { padding: SPACE[4], borderRadius: CORNER.round },
   figures: { flex: 1 },
 });

@@ -74,6 +74,7 @@ export function TransferCard({ transfer }: { transfer: TransferDetail }): ReactN
       )}
       {isCancelDialogOpen && (
         <QuestionDialog
+          icon="shuffle"
           tone="danger"
           title="Cancel this transfer?"
           message={`Your pension will stay with ${transfer.fromPfaName}. You can ask again at any time.`}

@@ -7,6 +7,7 @@ import {
 import { useSchemaForm, type FieldBinding } from '@rumbu/contract/react/use-schema-form';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { DiscardGuard } from '@/components/common/discard-guard';
 import { QueryView } from '@/components/common/query-view';
@@ -24,6 +25,7 @@ import {
   Section,
   Text,
 } from '@/components/ui';
+import { SPACE } from '@/constants/tokens';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import type { WithdrawalFlow } from '@/hooks/use-withdrawal-flow';
 import { withdrawalEligibilityQuery } from '@/services/withdrawals';
@@ -65,15 +67,15 @@ function AmountFields({ eligibility, amountField }: AmountFieldsProps): ReactNod
   const { withdrawableBalance, payoutAccount } = eligibility;
   return (
     <>
-      <Section
-        title="How much"
-        action={{
-          label: 'Use the full amount',
-          onPress: () => amountField.onChange(normalizeAmountText(withdrawableBalance)),
-        }}
-      >
+      <View style={styles.amount}>
         <AmountField label="Amount" {...amountField} />
-      </Section>
+        <Button
+          label="Use the full amount"
+          variant="grey"
+          onPress={() => amountField.onChange(normalizeAmountText(withdrawableBalance))}
+          style={styles.fullAmount}
+        />
+      </View>
       {payoutAccount && (
         <Section title="Paid into">
           <Card variant="rows">
@@ -155,3 +157,8 @@ export function AmountStep({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { gap: SPACE[2] },
+  fullAmount: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

@@ -11,7 +11,7 @@ import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { Screen } from '@/components/common/screen';
 import { PinField } from '@/components/auth/pin-field';
-import { Banner, Button, Card, DetailList, ErrorBanner, Text } from '@/components/ui';
+import { Banner, Button, Card, DetailList, ErrorBanner } from '@/components/ui';
 import { useScreenQuery } from '@/hooks/use-screen-query';
 import type { WithdrawalFlow } from '@/hooks/use-withdrawal-flow';
 import { withdrawalEligibilityQuery } from '@/services/withdrawals';
@@ -82,7 +82,7 @@ export function PinStep({ flow, amount }: { flow: WithdrawalFlow; amount: string
         onSubmitEditing={form.submitForm}
         {...form.bindField('pin')}
       />
-      <Text tone="muted">{describeConsequence(eligibility)}</Text>
+      <Banner message={describeConsequence(eligibility)} />
     </Screen>
   );
 }

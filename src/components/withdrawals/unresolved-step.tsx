@@ -1,7 +1,7 @@
 import { formatNaira } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/common/screen';
-import { Button, ErrorBanner, MessageView, Text } from '@/components/ui';
+import { Banner, Button, ErrorBanner, MessageView } from '@/components/ui';
 import type { WithdrawalFlow } from '@/hooks/use-withdrawal-flow';
 
 /** Needs no eligibility: the unresolved withdrawal may itself have made the member ineligible. */
@@ -23,7 +23,6 @@ export function UnresolvedStep({
           <Button
             label="Retry"
             accessibleName="Retry withdrawal"
-            icon="refresh-cw"
             size="large"
             isBusy={isSending}
             isDisabled={isCancelling}
@@ -45,9 +44,10 @@ export function UnresolvedStep({
         title={`Your withdrawal of ${formatNaira(amount)} is not confirmed yet`}
         message="Press Retry to finish it. This is safe: however many times you press, the money is sent only once."
       />
-      <Text tone="muted" align="center">
-        You can stop it only if it has not reached us. If it has, we will show it to you.
-      </Text>
+      <Banner
+        tone="neutral"
+        message="You can stop it only if it has not reached us. If it has, we will show it to you."
+      />
     </Screen>
   );
 }
