@@ -41,7 +41,8 @@ export function listOverflowFaults(root: Element) {
   const range = document.createRange();
   while (walker.nextNode()) {
     const { parentElement, textContent } = walker.currentNode;
-    if (!textContent?.trim() || !parentElement?.checkVisibility()) continue;
+    if (!textContent?.trim() || !parentElement?.checkVisibility({ opacityProperty: true }))
+      continue;
     if (parentElement.parentElement?.closest('[aria-hidden="true"]')) continue;
     // Each word is measured alone, because a space at the end of a line may hang outside its box.
     for (const { 0: word, index } of textContent.matchAll(/\S+/g)) {
