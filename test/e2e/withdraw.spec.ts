@@ -134,11 +134,10 @@ test('acceptance 3: an ineligible member gets a disabled button and every reason
   const endDate = formatDate(addCalendarMonths(toBusinessDate(clearsAt, 'Africa/Lagos'), 3));
   await signIn(page, stack, member);
   await pressButton(page, 'Withdraw');
-  await expect(page.getByRole('status')).toContainText([
-    'We are still checking your identity',
-    'We are still checking your bank account',
-    `This wait ends on ${endDate}.`,
-  ]);
+  const reasons = page.getByRole('status');
+  await expect(reasons).toContainText('We are still checking your identity');
+  await expect(reasons).toContainText('We are still checking your bank account');
+  await expect(reasons).toContainText(`This wait ends on ${endDate}.`);
   await expect(page.getByRole('button', { name: 'Review withdrawal' })).toBeDisabled();
 });
 

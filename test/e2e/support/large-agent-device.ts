@@ -105,9 +105,10 @@ export async function openLargeAgentDevice(
 
   await signIn(page, stack, agent);
   stack.network.isAirplaneMode = true;
-  // A locked app has no workspace open, so it cannot overwrite the copied data.
-  await page.goto('/');
+  // The app reads its storage at launch, so the copy is made from a static file of the same origin.
+  await page.goto('/metadata.json');
   await copyDeviceToBrowser(page, device);
+  await page.goto('/');
   await unlockApp(page);
   return { agent, members, references };
 }
