@@ -18,7 +18,7 @@ export const sample: Sample = {
   logins: [
     {
       email: 'employer@example.com',
-      description: 'Employer with three linked staff (back office)',
+      description: 'Employer with four linked staff (back office)',
     },
     { email: 'employee@example.com', description: 'Member whose employer pays in' },
     { email: INVITEE.email, description: "Member with an employer's link request" },
