@@ -1,10 +1,10 @@
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-/** Becomes true after the component's first frame, in a render that input can interrupt. */
+/** Becomes true after the component's first frame. */
 export function useIsPainted(): boolean {
   const [isPainted, setIsPainted] = useState(false);
   useEffect(() => {
-    const handle = requestAnimationFrame(() => startTransition(() => setIsPainted(true)));
+    const handle = requestAnimationFrame(() => setIsPainted(true));
     return () => cancelAnimationFrame(handle);
   }, []);
   return isPainted;

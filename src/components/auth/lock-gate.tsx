@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { invalidateServerData } from '@/config/query-client';
 import { useDevice } from '@/contexts/device';
@@ -22,7 +22,7 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   useIdleLock();
 
   // At launch, Unlock is painted first, and `children` mount behind it while the PIN is typed.
-  const areChildrenMounted = useIsPainted() || lockReason !== 'launch';
+  const areChildrenMounted = useDeferredValue(useIsPainted()) || lockReason !== 'launch';
 
   useEffect(() => {
     void device.hideFromAppSwitcher();
