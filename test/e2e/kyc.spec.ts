@@ -173,3 +173,13 @@ test('a bank account that fails its check digit is saved after a warning', async
   await getButton(page, 'Save bank account').click();
   await expect(page.getByRole('group', { name: 'Account number: 8031234567' })).toBeVisible();
 });
+
+test('a payment started from a pending KYC ends on Home', async ({ page, stack }) => {
+  await signIn(page, stack, await createMember(stack.dependencies, { kycStatus: 'pending' }));
+  await getButton(page, 'View').click();
+  await page.getByRole('heading', { name: 'We are checking your details' }).waitFor();
+  await getButton(page, 'Add funds').click();
+  await payWithNewCard(page, '2000');
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('group', { name: 'Total value: ₦2,000.00' })).toBeVisible();
+});
