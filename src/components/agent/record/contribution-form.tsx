@@ -50,7 +50,9 @@ export function ContributionForm({ member, reference, policy }: ContributionForm
   const { values } = form;
 
   useEffect(() => {
-    saveDraft({ id: memberId, memberName, reference, values }).catch(() =>
+    // A form with no amount is stored only to keep its reference, so it names nobody.
+    const storedName = values.amount === '' ? '' : memberName;
+    saveDraft({ id: memberId, memberName: storedName, reference, values }).catch(() =>
       showNotice('This form will be lost if the app closes.', 'warning'),
     );
   }, [saveDraft, memberId, memberName, reference, values]);
