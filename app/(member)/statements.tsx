@@ -12,7 +12,7 @@ export default function StatementsScreen(): ReactNode {
   const query = useScreenQuery(accountsQuery);
   const accounts = query.data?.accounts ?? [];
   const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
-  if (account) return <StatementForm accounts={accounts} initialAccountId={account.id} />;
+  if (query.data && account) return <StatementForm {...query.data} initialAccountId={account.id} />;
   return (
     <Screen {...STATEMENTS_HEADER}>
       <QueryView query={query}>

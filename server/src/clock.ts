@@ -1,4 +1,5 @@
 import { tz } from '@date-fns/tz';
+import { toBusinessDate } from '@rumbu/contract';
 import { parseISO } from 'date-fns';
 
 /** The source of business time. SQL's now() is never used for it. */
@@ -7,16 +8,6 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => new Date() };
-
-const dateFormatters = new Map<string, Intl.DateTimeFormat>();
-
-/** Home calls this on every request, so each zone's formatter is reused. */
-export function toBusinessDate(instant: Date, timeZone: string): string {
-  // Swedish dates are written as YYYY-MM-DD.
-  const formatter = dateFormatters.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
-  dateFormatters.set(timeZone, formatter);
-  return formatter.format(instant);
-}
 
 /** The instant at which the calendar date `date` starts in `timeZone`. */
 export function getStartOfBusinessDate(date: string, timeZone: string): Date {

@@ -1,8 +1,7 @@
-import { addCalendarMonths, formatDate } from '@rumbu/contract';
+import { addCalendarMonths, formatDate, toBusinessDate } from '@rumbu/contract';
 import { postContribution } from '../../dev/factories/contributions';
 import { createMember, SAMPLE_PIN } from '../../dev/factories/users';
 import { createEligibleMember } from '../../dev/factories/withdrawals';
-import { toBusinessDate } from '../../server/src/clock';
 import { signIn, unlockApp } from './support/auth';
 import { expect, test } from './support/fixtures';
 import { openFromMore, openTab } from './support/member';

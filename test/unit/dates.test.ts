@@ -1,7 +1,13 @@
-import { addCalendarDays, getAge, nextScheduledRun, readTypedDate } from '@rumbu/contract';
+import {
+  addCalendarDays,
+  getAge,
+  nextScheduledRun,
+  readTypedDate,
+  toBusinessDate,
+} from '@rumbu/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { getStartOfBusinessDate, toBusinessDate } from '../../server/src/clock';
+import { getStartOfBusinessDate } from '../../server/src/clock';
 
 describe('readTypedDate', () => {
   test.each([

@@ -30,6 +30,6 @@ export const accountsApi = {
     path: '/accounts',
     summary: "List the member's open accounts: their own first, then their children's",
     access: ['member'],
-    response: z.object({ accounts: z.array(accountSchema) }),
+    response: z.object({ accounts: z.array(accountSchema), today: dateSchema }),
   }),
 };

@@ -14,6 +14,16 @@ export function toLocalDate(instant: Date): string {
   return format(instant, 'yyyy-MM-dd');
 }
 
+const dateFormatters = new Map<string, Intl.DateTimeFormat>();
+
+/** Not for the app, where `Intl` differs by platform: it takes business dates from the API. */
+export function toBusinessDate(instant: Date, timeZone: string): string {
+  // Swedish dates are written as YYYY-MM-DD.
+  const formatter = dateFormatters.get(timeZone) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  dateFormatters.set(timeZone, formatter);
+  return formatter.format(instant);
+}
+
 export function addCalendarDays(date: string, dayCount: number): string {
   return toLocalDate(addDays(parseISO(date), dayCount));
 }

@@ -1,10 +1,11 @@
-import { formatMonth, formatNaira, shiftMonth, toLocalDate, toMonth } from '@rumbu/contract';
+import { formatMonth, formatNaira, shiftMonth, toMonth } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { staffAgentsApi, type AgentCommissions } from '@rumbu/contract/staff/agents';
 import { useState, type ReactNode } from 'react';
 import { Award } from 'react-feather';
 import { callApi } from '../api';
 import {
+  BusinessDate,
   DownloadButton,
   Page,
   PagedTable,
@@ -31,14 +32,10 @@ const COLUMNS: Column<AgentCommissions>[] = [
   },
 ];
 
-function getCurrentMonth(): string {
-  return toMonth(toLocalDate(new Date()));
-}
-
-export function CommissionsPage(): ReactNode {
-  const [month, setMonth] = useState(getCurrentMonth);
+function MonthlyCommissions({ currentMonth }: { currentMonth: string }): ReactNode {
+  const [month, setMonth] = useState(currentMonth);
   const months = Array.from({ length: MONTH_OPTION_COUNT }, (_, index) =>
-    shiftMonth(getCurrentMonth(), -index),
+    shiftMonth(currentMonth, -index),
   );
   const params = { month };
   const query = createPagedQuery([staffAgentsApi.listCommissions.path, params], (cursor) =>
@@ -71,5 +68,11 @@ export function CommissionsPage(): ReactNode {
         empty={{ icon: Award, title: 'No agents yet', message: 'Invite one under Agents.' }}
       />
     </Page>
+  );
+}
+
+export function CommissionsPage(): ReactNode {
+  return (
+    <BusinessDate>{(today) => <MonthlyCommissions currentMonth={toMonth(today)} />}</BusinessDate>
   );
 }

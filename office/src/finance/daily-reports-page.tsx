@@ -1,10 +1,18 @@
-import { formatDate, formatDateTime, toLocalDate } from '@rumbu/contract';
+import { formatDate, formatDateTime } from '@rumbu/contract';
 import { createPagedQuery } from '@rumbu/contract/react/queries';
 import { financeApi, reportDateSchema, type ReportSummary } from '@rumbu/contract/staff/finance';
 import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { callApi } from '../api';
-import { DateField, FormDialog, Page, PagedTable, StatusLabel, type Column } from '../kit';
+import {
+  BusinessDate,
+  DateField,
+  FormDialog,
+  Page,
+  PagedTable,
+  StatusLabel,
+  type Column,
+} from '../kit';
 
 const REPORT_TIMEOUT_MS = 300_000;
 
@@ -32,16 +40,16 @@ const reportsQuery = createPagedQuery([financeApi.listDailyReports.path], async 
   return { ...page, items: page.items.map((report) => ({ ...report, id: report.reportDate })) };
 });
 
-export function DailyReportsPage(): ReactNode {
+function RunReportDialog({ today }: { today: string }): ReactNode {
   const navigate = useNavigate();
-  const runDialog = (
+  return (
     <FormDialog
       trigger={{ label: 'Run a report', variant: 'gradient' }}
       title="Run a report now"
       description="It reads the whole ledger, which can take a minute."
       submitLabel="Run"
       schema={reportDateSchema}
-      initialValues={{ reportDate: toLocalDate(new Date()) }}
+      initialValues={{ reportDate: today }}
       onSubmit={async (body) => {
         await callApi(financeApi.runDailyReport, { body, timeoutMs: REPORT_TIMEOUT_MS });
         await navigate(`/daily-reports/${body.reportDate}`);
@@ -50,11 +58,14 @@ export function DailyReportsPage(): ReactNode {
       {({ bindField }) => <DateField label="Day" {...bindField('reportDate')} />}
     </FormDialog>
   );
+}
+
+export function DailyReportsPage(): ReactNode {
   return (
     <Page
       title="Daily reports"
       description="Each night Rumbu checks that the ledger, the units and members' totals agree."
-      actions={runDialog}
+      actions={<BusinessDate>{(today) => <RunReportDialog today={today} />}</BusinessDate>}
     >
       <PagedTable
         label="Daily reports"

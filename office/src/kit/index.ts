@@ -1,4 +1,5 @@
 export * from './banner';
+export * from './business-date';
 export * from './button';
 export * from './card';
 export * from './detail-list';

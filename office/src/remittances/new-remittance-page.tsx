@@ -1,10 +1,19 @@
-import { addCalendarMonths, formatCount, formatMonth, toLocalDate } from '@rumbu/contract';
+import { formatCount, formatMonth, shiftMonth, toMonth } from '@rumbu/contract';
 import { remittancesApi } from '@rumbu/contract/staff/remittances';
 import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { callApi } from '../api';
 import { StaffSetupNotice } from '../employees/setup-notice';
-import { Card, DownloadButton, Page, SelectField, Table, Toolbar, type Option } from '../kit';
+import {
+  BusinessDate,
+  Card,
+  DownloadButton,
+  Page,
+  SelectField,
+  Table,
+  Toolbar,
+  type Option,
+} from '../kit';
 import { FileReportView } from '../spreadsheets/file-report-view';
 import { SpreadsheetField } from '../spreadsheets/spreadsheet-field';
 import { useSpreadsheetImport } from '../spreadsheets/use-spreadsheet-import';
@@ -13,19 +22,17 @@ import { PreviewStatus } from './preview-status';
 
 const MONTH_OPTION_COUNT = 26;
 
-function getMonth(monthOffset: number): string {
-  return addCalendarMonths(toLocalDate(new Date()), monthOffset).slice(0, 7);
-}
-
 /** From next month back, for an employer who pays ahead or in arrears. */
-function listMonthOptions(): Option<string>[] {
-  const months = Array.from({ length: MONTH_OPTION_COUNT }, (_, index) => getMonth(1 - index));
+function listMonthOptions(currentMonth: string): Option<string>[] {
+  const months = Array.from({ length: MONTH_OPTION_COUNT }, (_, index) =>
+    shiftMonth(currentMonth, 1 - index),
+  );
   return months.map((value) => ({ value, label: formatMonth(value) }));
 }
 
-export function NewRemittancePage(): ReactNode {
+function RemittanceUpload({ currentMonth }: { currentMonth: string }): ReactNode {
   const navigate = useNavigate();
-  const [month, setMonth] = useState(() => getMonth(0));
+  const [month, setMonth] = useState(currentMonth);
   const upload = useSpreadsheetImport({
     previewKey: month,
     previewFile: (request) =>
@@ -57,7 +64,7 @@ export function NewRemittancePage(): ReactNode {
         <Toolbar>
           <SelectField
             label="Month"
-            options={listMonthOptions()}
+            options={listMonthOptions(currentMonth)}
             value={month}
             onChange={setMonth}
           />
@@ -93,5 +100,11 @@ export function NewRemittancePage(): ReactNode {
         </>
       )}
     </Page>
+  );
+}
+
+export function NewRemittancePage(): ReactNode {
+  return (
+    <BusinessDate>{(today) => <RemittanceUpload currentMonth={toMonth(today)} />}</BusinessDate>
   );
 }

@@ -1,6 +1,7 @@
 import { accountsApi } from '@rumbu/contract/api/accounts';
 import { homeApi } from '@rumbu/contract/api/home';
 import type { FastifyInstance } from 'fastify';
+import { getToday } from '../clock';
 import type { Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
 import { listOpenAccounts } from './accounts';
@@ -11,5 +12,6 @@ export function registerHomeRoutes(app: FastifyInstance, dependencies: Dependenc
 
   registerRoute(app, accountsApi.listAccounts, async ({ actor }) => ({
     accounts: await listOpenAccounts(dependencies.db, actor.userId),
+    today: getToday(dependencies),
   }));
 }

@@ -1,4 +1,4 @@
-import { addCalendarDays, Decimal, toAmount } from '@rumbu/contract';
+import { addCalendarDays, Decimal, toAmount, toBusinessDate } from '@rumbu/contract';
 import {
   MAX_STATEMENT_ROWS,
   STATEMENT_TOO_LONG_MESSAGE,
@@ -8,7 +8,7 @@ import {
   type StatementSummary,
 } from '@rumbu/contract/api/statements';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { getStartOfBusinessDate, getToday, toBusinessDate } from '../clock';
+import { getStartOfBusinessDate, getToday } from '../clock';
 import type { Tables } from '../database/tables';
 import type { Dependencies, TransactionScope } from '../dependencies';
 import { RefusalError } from '../errors';

@@ -1,7 +1,7 @@
-import { addCalendarDays, addCalendarMonths } from '@rumbu/contract';
+import { addCalendarDays, addCalendarMonths, toBusinessDate, toMonth } from '@rumbu/contract';
 import type { Valuation } from '@rumbu/contract/api/reports';
 import { sql } from 'kysely';
-import { getStartOfBusinessDate, getToday, toBusinessDate } from '../clock';
+import { getStartOfBusinessDate, getToday } from '../clock';
 import type { Dependencies } from '../dependencies';
 
 export function getEndOfBusinessDate(date: string, timeZone: string): Date {
@@ -53,7 +53,7 @@ export async function listValuations(
 
 function listMonthEndsBefore(firstDate: string, endDate: string): string[] {
   const monthEnds: string[] = [];
-  let monthStart = addCalendarMonths(`${firstDate.slice(0, 7)}-01`, 1);
+  let monthStart = addCalendarMonths(`${toMonth(firstDate)}-01`, 1);
   while (monthStart <= endDate) {
     monthEnds.push(addCalendarDays(monthStart, -1));
     monthStart = addCalendarMonths(monthStart, 1);

@@ -1,8 +1,14 @@
-import { addCalendarDays, addCalendarMonths, formatCount, toLocalDate } from '@rumbu/contract';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  formatCount,
+  toBusinessDate,
+  toLocalDate,
+} from '@rumbu/contract';
 import type { Restriction } from '@rumbu/contract/api/requests';
 import type { TransferEligibility } from '@rumbu/contract/api/transfers';
 import { lastDayOfQuarter, parseISO } from 'date-fns';
-import { getToday, toBusinessDate } from '../clock';
+import { getToday } from '../clock';
 import type { Dependencies } from '../dependencies';
 import { findOwnAccount } from '../ledger/accounts';
 import { getKycRestriction, getRequester } from '../requests/requester';

@@ -1,8 +1,13 @@
-import { addCalendarMonths, Decimal, formatCount, formatNaira } from '@rumbu/contract';
+import {
+  addCalendarMonths,
+  Decimal,
+  formatCount,
+  formatNaira,
+  toBusinessDate,
+} from '@rumbu/contract';
 import type { Restriction } from '@rumbu/contract/api/requests';
 import type { Policy } from '@rumbu/contract/api/system';
 import type { Selectable } from 'kysely';
-import { toBusinessDate } from '../clock';
 import type { ClearedFunds } from '../ledger/clearing';
 import { getKycRestriction, type Requester } from '../requests/requester';
 import type { BankAccountTable } from '../users/tables';

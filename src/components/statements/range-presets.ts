@@ -11,7 +11,7 @@ export const RANGE_OPTIONS = [
 ] as const;
 export type RangeOption = (typeof RANGE_OPTIONS)[number]['value'];
 
-/** A range that ends today leaves `to` out: the phone's date can lag the business date. */
+/** A range that ends today leaves `to` out, because the screen can stay open past midnight. */
 export function getPresetRange(
   preset: Exclude<RangeOption, 'custom'>,
   today: string,

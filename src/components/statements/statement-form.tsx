@@ -1,4 +1,4 @@
-import { addCalendarMonths, toLocalDate } from '@rumbu/contract';
+import { addCalendarMonths } from '@rumbu/contract';
 import type { Account } from '@rumbu/contract/api/accounts';
 import {
   MAX_STATEMENT_ROWS,
@@ -28,22 +28,29 @@ interface RangeValues {
   to: string;
 }
 
-function selectRange({ rangeOption, from, to }: RangeValues): StatementRange {
+function selectRange({ rangeOption, from, to }: RangeValues, today: string): StatementRange {
   if (rangeOption === 'custom') return { from, to };
-  return getPresetRange(rangeOption, toLocalDate(new Date()));
+  return getPresetRange(rangeOption, today);
 }
-
-const rangeFormSchema = z.preprocess(selectRange, statementRangeSchema);
 
 interface StatementFormProps {
   accounts: readonly Account[];
   initialAccountId: string;
+  /** The business date, which can differ from the phone's. */
+  today: string;
 }
 
-export function StatementForm({ accounts, initialAccountId }: StatementFormProps): ReactNode {
+export function StatementForm({
+  accounts,
+  initialAccountId,
+  today,
+}: StatementFormProps): ReactNode {
   const { sharing } = useDevice();
   const [accountId, setAccountId] = useState(initialAccountId);
-  const today = toLocalDate(new Date());
+  const rangeFormSchema = z.preprocess(
+    (values: RangeValues) => selectRange(values, today),
+    statementRangeSchema,
+  );
   const form = useSchemaForm<RangeValues, StatementRange>({
     schema: rangeFormSchema,
     initialValues: { rangeOption: 'last3Months', from: addCalendarMonths(today, -1), to: today },

@@ -1,4 +1,4 @@
-import { formatMonth, formatNaira, shiftMonth, toLocalDate, toMonth } from '@rumbu/contract';
+import { formatMonth, formatNaira, shiftMonth } from '@rumbu/contract';
 import {
   COMMISSION_KIND_LABELS,
   COMMISSION_STATUS_LABELS,
@@ -7,6 +7,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PagedList } from '@/components/common/paged-list';
+import { QueryFallback } from '@/components/common/query-view';
 import { ResultCard } from '@/components/common/result-card';
 import {
   ErrorBanner,
@@ -19,6 +20,7 @@ import {
 } from '@/components/ui';
 import { CORNER, GUTTER, SPACE, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/contexts/appearance';
+import { useDashboard } from '@/hooks/use-agent-data';
 import { useAmountMask } from '@/hooks/use-amount-mask';
 import { usePagedScreenQuery, useScreenQuery } from '@/hooks/use-screen-query';
 import { createCommissionListQuery, createCommissionTotalsQuery } from '@/services/commissions';
@@ -75,8 +77,7 @@ function MonthLines({ month }: { month: string }): ReactNode {
   );
 }
 
-export function CommissionStatement(): ReactNode {
-  const currentMonth = toMonth(toLocalDate(new Date()));
+function MonthlyStatement({ currentMonth }: { currentMonth: string }): ReactNode {
   const [month, setMonth] = useState(currentMonth);
   const backgroundColor = usePalette().tones.neutral.tint;
   return (
@@ -103,6 +104,13 @@ export function CommissionStatement(): ReactNode {
       <MonthLines key={month} month={month} />
     </>
   );
+}
+
+export function CommissionStatement(): ReactNode {
+  const query = useDashboard();
+  if (!query.data) return <QueryFallback query={query} />;
+  const { month } = query.data.commissions;
+  return <MonthlyStatement key={month} currentMonth={month} />;
 }
 
 const styles = StyleSheet.create({
