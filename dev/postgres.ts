@@ -7,7 +7,7 @@ const LOCAL_SERVER_URLS = [
   'postgres://postgres@127.0.0.1/postgres',
 ];
 
-export class NoDatabaseError extends Error {
+class NoDatabaseError extends Error {
   constructor() {
     super(
       'No PostgreSQL server answered. Start one, or set DATABASE_URL to its address,\n' +

@@ -33,7 +33,7 @@ export interface Sample {
   addSteps(context: SeedContext): void;
 }
 
-export async function loadSamples(): Promise<Sample[]> {
+async function loadSamples(): Promise<Sample[]> {
   const fileNames = await readdir(SAMPLES_DIRECTORY);
   const modules: { sample: Sample }[] = await Promise.all(
     fileNames.map((fileName) => import(new URL(fileName, SAMPLES_DIRECTORY).href)),

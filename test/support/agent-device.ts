@@ -15,7 +15,7 @@ import type { TestStack } from './stack';
 const IV_LENGTH = 12;
 
 /** The app's ciphertext format (IV, data, tag, in base64) on Node's Web Crypto. */
-export async function createTestCipher(keyBytes: Buffer<ArrayBuffer>): Promise<TextCipher> {
+async function createTestCipher(keyBytes: Buffer<ArrayBuffer>): Promise<TextCipher> {
   const { subtle } = globalThis.crypto;
   const key = await subtle.importKey('raw', keyBytes, 'AES-GCM', false, ['encrypt', 'decrypt']);
   return {

@@ -31,10 +31,7 @@ export async function findFreePort() {
 }
 
 /** Runs the built server with `environment` as its only settings, and does not wait for it. */
-export function spawnServerProcess(
-  environment: Record<string, string>,
-  directory = REPOSITORY_DIRECTORY,
-) {
+function spawnServerProcess(environment: Record<string, string>, directory = REPOSITORY_DIRECTORY) {
   const child = spawn(
     process.execPath,
     ['--enable-source-maps', '--heap-growing-percent=30', 'server/dist/main.js'],

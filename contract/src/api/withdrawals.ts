@@ -13,7 +13,7 @@ import {
 import { pinSchema } from './auth';
 import { restrictionSchema, stateChangeSchema } from './requests';
 
-export const MIN_WITHDRAWAL = '500.00';
+const MIN_WITHDRAWAL = '500.00';
 
 /** The error code for a request without a PIN whose idempotency key the server has not seen. */
 export const PIN_REQUIRED_CODE = 'pin_required';

@@ -1,3 +1,5 @@
+import { groupThousands } from './money';
+
 /** Lower-cases `text` and strips accents and extra spaces, so that "Ọláolúwa" matches "olaoluwa". */
 export function normalizeForSearch(text: string): string {
   return text
@@ -8,7 +10,7 @@ export function normalizeForSearch(text: string): string {
     .trim();
 }
 
-/** Formats a count with its noun: "1 member", "3 members". */
+/** Formats a count with its noun: "1 member", "3,000 members". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${groupThousands(String(count))} ${count === 1 ? singular : plural}`;
 }

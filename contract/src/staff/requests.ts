@@ -1,12 +1,6 @@
 import * as z from 'zod';
 import { stateChangeSchema } from '../api/requests';
-import {
-  emptySchema,
-  idSchema,
-  pageQuerySchema,
-  reasonInputSchema,
-  searchInputSchema,
-} from '../schemas';
+import { emptySchema, idSchema, reasonInputSchema } from '../schemas';
 
 /** How long an administrator can overrule an employer's rejection of a withdrawal or a transfer. */
 export const REINSTATEMENT_WINDOW_DAYS = 30;
@@ -19,10 +13,6 @@ export const requesterSchema = z.object({
   memberNumber: z.string().nullable(),
 });
 export type Requester = z.infer<typeof requesterSchema>;
-
-export const requestQueueQuerySchema = pageQuerySchema.extend({
-  search: searchInputSchema.optional(),
-});
 
 export const staffStateChangeSchema = stateChangeSchema.extend({
   /** Null when an employer asks. */

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { transferSchema, transferStateSchema } from '../api/transfers';
 import { defineEndpoint } from '../endpoint';
 import { amountSchema, createPageSchema, idSchema } from '../schemas';
+import { searchPageQuerySchema } from './members';
 import {
   ADMINISTRATOR_DECISION,
   DECIDER_ROLES,
@@ -9,7 +10,6 @@ import {
   OVERRULING,
   REJECTION,
   requesterSchema,
-  requestQueueQuerySchema,
   staffStateChangeSchema,
   WAITING_COUNT,
 } from './requests';
@@ -41,7 +41,7 @@ export type StaffTransferDetail = z.infer<typeof staffTransferDetailSchema>;
 export const transferQueueSchema = z.enum(['undecided', 'approved', 'completed', 'rejected']);
 export type TransferQueue = z.infer<typeof transferQueueSchema>;
 
-const transferQueueQuerySchema = requestQueueQuerySchema.extend({
+const transferQueueQuerySchema = searchPageQuerySchema.extend({
   queue: transferQueueSchema.default('undecided'),
 });
 export type TransferQueueQuery = z.output<typeof transferQueueQuerySchema>;

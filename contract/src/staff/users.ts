@@ -13,7 +13,7 @@ import {
 } from '../schemas';
 
 /** The roles that an administrator invites, suspends and resets. */
-export const managedRoleSchema = z.enum(['administrator', 'employer', 'agent'], 'Choose a role.');
+const managedRoleSchema = z.enum(['administrator', 'employer', 'agent'], 'Choose a role.');
 
 /** `invited` is an active user who has not yet chosen a password. */
 export const userStatusSchema = z.enum(['invited', 'active', 'suspended', 'closed']);

@@ -9,6 +9,7 @@ import {
   instantSchema,
   pageQuerySchema,
 } from '../schemas';
+import { searchPageQuerySchema } from './members';
 import {
   ADMINISTRATOR_DECISION,
   DECIDER_ROLES,
@@ -17,7 +18,6 @@ import {
   OVERRULING,
   REJECTION,
   requesterSchema,
-  requestQueueQuerySchema,
   staffStateChangeSchema,
   WAITING_COUNT,
 } from './requests';
@@ -67,7 +67,7 @@ export const withdrawalQueueSchema = z.enum([
 ]);
 export type WithdrawalQueue = z.infer<typeof withdrawalQueueSchema>;
 
-const withdrawalQueueQuerySchema = requestQueueQuerySchema.extend({
+const withdrawalQueueQuerySchema = searchPageQuerySchema.extend({
   queue: withdrawalQueueSchema.default('submitted'),
 });
 export type WithdrawalQueueQuery = z.output<typeof withdrawalQueueQuerySchema>;

@@ -1,4 +1,4 @@
-import { ApiError, getErrorMessage } from '@rumbu/contract';
+import { getErrorMessage, isRefusal } from '@rumbu/contract';
 import type { Tone } from '@rumbu/contract/design';
 import type { ReactNode } from 'react';
 import { AlertCircle, AlertTriangle, CheckCircle, Info, type Icon } from 'react-feather';
@@ -33,7 +33,7 @@ export function Banner({ tone = 'info', title, message, action }: BannerProps): 
 
 /** A request that the server refused would be refused again. */
 export function isRetryable(error: unknown): boolean {
-  return !(error instanceof ApiError && error.kind === 'refused');
+  return !isRefusal(error);
 }
 
 /** Renders nothing without an error. */

@@ -7,7 +7,6 @@ import { useToast } from './toast';
 
 interface DownloadButtonProps extends ButtonAppearance {
   fileName: string;
-  disabled?: boolean;
   /** Calls an endpoint whose response is `bytesSchema`. */
   fetchFile: () => Promise<Uint8Array>;
 }

@@ -1,7 +1,6 @@
+import { MAX_SEARCH_LENGTH } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { Search } from 'react-feather';
-
-const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFieldProps {
   label: string;

@@ -2,7 +2,7 @@ import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Settings } from '../settings';
 
-export const STAFF_COOKIE_NAME = 'rumbu_staff_session';
+const STAFF_COOKIE_NAME = 'rumbu_staff_session';
 
 function getCookieOptions(settings: Settings): CookieSerializeOptions {
   const secure = settings.PUBLIC_URL.startsWith('https:');

@@ -8,7 +8,7 @@ import { openAccount } from '../ledger/accounts';
 import { lockUser } from '../users/lock-user';
 import { getChild, listChildren } from './records';
 
-export const MAX_CHILDREN = 30;
+const MAX_CHILDREN = 30;
 
 export function assertNotFutureDate(dateOfBirth: string, today: string): void {
   if (dateOfBirth <= today) return;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/common/query-view';
-import { openReceipt, TransactionRow } from '@/components/transactions/transaction-row';
-import { Button, Card, Row, Section } from '@/components/ui';
+import { TransactionsCard } from '@/components/transactions/transactions-card';
+import { Button, Row, Section } from '@/components/ui';
 import { usePagedScreenQuery } from '@/hooks/use-screen-query';
 import { createTransactionsQuery } from '@/services/transactions';
 
@@ -25,23 +25,17 @@ export function ChildTransactions({ accountId, hasStatements }: ChildTransaction
     >
       <QueryView query={query}>
         {() => (
-          <Card variant="rows">
-            {transactions.length === 0 && (
+          <TransactionsCard
+            transactions={transactions}
+            empty={
               <Row
                 icon="inbox"
                 tone="neutral"
                 title="No transactions yet"
                 subtitle="What you add for this child shows here."
               />
-            )}
-            {transactions.map((transaction) => (
-              <TransactionRow
-                key={transaction.id}
-                transaction={transaction}
-                onPress={() => openReceipt(transaction.id)}
-              />
-            ))}
-          </Card>
+            }
+          />
         )}
       </QueryView>
       {query.hasNextPage && (

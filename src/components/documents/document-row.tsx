@@ -10,8 +10,7 @@ import { useMutation } from '@tanstack/react-query';
 import { fromByteArray } from 'base64-js';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { Button, Dialog, ErrorBanner, Row } from '@/components/ui';
+import { Button, Dialog, ErrorBanner, Row, Spinner } from '@/components/ui';
 import { useDevice } from '@/contexts/device';
 import { downloadDocument } from '@/services/documents';
 import { formatFileSize } from '@/utils/file-size';
@@ -40,9 +39,7 @@ export function DocumentRow({ document }: { document: DocumentSummary }): ReactN
         icon={mediaType === 'application/pdf' ? 'file-text' : 'image'}
         title={title}
         subtitle={`${formatFileSize(document.totalBytes)} · ${formatDate(document.createdAt)}`}
-        trailing={
-          download.isPending ? <ActivityIndicator aria-label="Opening" size={20} /> : undefined
-        }
+        trailing={download.isPending ? <Spinner label="Opening" size={20} /> : undefined}
         status={SCAN_STATUS_LABELS[scanStatus]}
         onPress={openDocument}
       />

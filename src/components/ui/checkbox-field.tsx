@@ -9,18 +9,11 @@ import { Touchable } from './touchable';
 
 interface CheckboxFieldProps extends FieldBinding<boolean> {
   label: string;
-  help?: string;
 }
 
-export function CheckboxField({
-  label,
-  help,
-  error,
-  value,
-  onChange,
-}: CheckboxFieldProps): ReactNode {
+export function CheckboxField({ label, error, value, onChange }: CheckboxFieldProps): ReactNode {
   return (
-    <FieldFrame help={help} error={error}>
+    <FieldFrame error={error}>
       <Touchable
         role="checkbox"
         aria-checked={value}

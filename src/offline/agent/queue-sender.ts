@@ -16,7 +16,7 @@ import {
   type RegistrationItem,
 } from './queue-items';
 
-export const MAX_SERVER_ERRORS = 3;
+const MAX_SERVER_ERRORS = 3;
 const REGISTRATION_UNSENT_MESSAGE =
   "This member's registration has not been sent. Fix it first, and this will follow.";
 

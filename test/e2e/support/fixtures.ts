@@ -9,7 +9,7 @@ export { expect };
 export type BrowserStack = TestStack & { previewUrl: string };
 
 /** Collects console errors, uncaught errors and requests to any other machine. */
-export function watchForProblems(context: BrowserContext) {
+function watchForProblems(context: BrowserContext) {
   const problems: string[] = [];
   context.on('weberror', (webError) => problems.push(String(webError.error().stack)));
   context.on('console', (message) => {
