@@ -22,6 +22,8 @@ export const staffUserSchema = z.object({
   fullName: z.string(),
   employerId: idSchema.nullable(),
   employerName: z.string().nullable(),
+  /** The time zone of business dates. */
+  timeZone: z.string(),
 });
 export type StaffUser = z.infer<typeof staffUserSchema>;
 

@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { Award } from 'react-feather';
 import { callApi } from '../api';
 import {
-  BusinessDate,
   DownloadButton,
   Page,
   PagedTable,
@@ -14,6 +13,7 @@ import {
   TwoLine,
   type Column,
 } from '../kit';
+import { useBusinessDate } from '../shell/session';
 import { AgentLink } from './agent-link';
 
 const MONTH_OPTION_COUNT = 36;
@@ -32,7 +32,8 @@ const COLUMNS: Column<AgentCommissions>[] = [
   },
 ];
 
-function MonthlyCommissions({ currentMonth }: { currentMonth: string }): ReactNode {
+export function CommissionsPage(): ReactNode {
+  const currentMonth = toMonth(useBusinessDate());
   const [month, setMonth] = useState(currentMonth);
   const months = Array.from({ length: MONTH_OPTION_COUNT }, (_, index) =>
     shiftMonth(currentMonth, -index),
@@ -68,11 +69,5 @@ function MonthlyCommissions({ currentMonth }: { currentMonth: string }): ReactNo
         empty={{ icon: Award, title: 'No agents yet', message: 'Invite one under Agents.' }}
       />
     </Page>
-  );
-}
-
-export function CommissionsPage(): ReactNode {
-  return (
-    <BusinessDate>{(today) => <MonthlyCommissions currentMonth={toMonth(today)} />}</BusinessDate>
   );
 }

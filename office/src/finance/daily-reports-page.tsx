@@ -4,15 +4,8 @@ import { financeApi, reportDateSchema, type ReportSummary } from '@rumbu/contrac
 import type { ReactNode } from 'react';
 import { Link, useNavigate } from 'react-router';
 import { callApi } from '../api';
-import {
-  BusinessDate,
-  DateField,
-  FormDialog,
-  Page,
-  PagedTable,
-  StatusLabel,
-  type Column,
-} from '../kit';
+import { DateField, FormDialog, Page, PagedTable, StatusLabel, type Column } from '../kit';
+import { useBusinessDate } from '../shell/session';
 
 const REPORT_TIMEOUT_MS = 300_000;
 
@@ -40,7 +33,8 @@ const reportsQuery = createPagedQuery([financeApi.listDailyReports.path], async 
   return { ...page, items: page.items.map((report) => ({ ...report, id: report.reportDate })) };
 });
 
-function RunReportDialog({ today }: { today: string }): ReactNode {
+function RunReportDialog(): ReactNode {
+  const today = useBusinessDate();
   const navigate = useNavigate();
   return (
     <FormDialog
@@ -65,7 +59,7 @@ export function DailyReportsPage(): ReactNode {
     <Page
       title="Daily reports"
       description="Each night Rumbu checks that the ledger, the units and members' totals agree."
-      actions={<BusinessDate>{(today) => <RunReportDialog today={today} />}</BusinessDate>}
+      actions={<RunReportDialog />}
     >
       <PagedTable
         label="Daily reports"

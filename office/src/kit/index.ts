@@ -1,5 +1,4 @@
 export * from './banner';
-export * from './business-date';
 export * from './button';
 export * from './card';
 export * from './detail-list';

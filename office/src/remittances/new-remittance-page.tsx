@@ -4,16 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { callApi } from '../api';
 import { StaffSetupNotice } from '../employees/setup-notice';
-import {
-  BusinessDate,
-  Card,
-  DownloadButton,
-  Page,
-  SelectField,
-  Table,
-  Toolbar,
-  type Option,
-} from '../kit';
+import { Card, DownloadButton, Page, SelectField, Table, Toolbar, type Option } from '../kit';
+import { useBusinessDate } from '../shell/session';
 import { FileReportView } from '../spreadsheets/file-report-view';
 import { SpreadsheetField } from '../spreadsheets/spreadsheet-field';
 import { useSpreadsheetImport } from '../spreadsheets/use-spreadsheet-import';
@@ -30,7 +22,8 @@ function listMonthOptions(currentMonth: string): Option<string>[] {
   return months.map((value) => ({ value, label: formatMonth(value) }));
 }
 
-function RemittanceUpload({ currentMonth }: { currentMonth: string }): ReactNode {
+export function NewRemittancePage(): ReactNode {
+  const currentMonth = toMonth(useBusinessDate());
   const navigate = useNavigate();
   const [month, setMonth] = useState(currentMonth);
   const upload = useSpreadsheetImport({
@@ -100,11 +93,5 @@ function RemittanceUpload({ currentMonth }: { currentMonth: string }): ReactNode
         </>
       )}
     </Page>
-  );
-}
-
-export function NewRemittancePage(): ReactNode {
-  return (
-    <BusinessDate>{(today) => <RemittanceUpload currentMonth={toMonth(today)} />}</BusinessDate>
   );
 }

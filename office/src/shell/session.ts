@@ -1,4 +1,4 @@
-import { ApiError } from '@rumbu/contract';
+import { ApiError, toBusinessDate } from '@rumbu/contract';
 import { staffAuthApi, type StaffUser } from '@rumbu/contract/staff/auth';
 import { queryOptions } from '@tanstack/react-query';
 import { createContext, use } from 'react';
@@ -36,4 +36,9 @@ export function useStaffUser(): StaffUser {
   const user = use(StaffUserContext);
   if (!user) throw new Error('useStaffUser must be called inside Shell');
   return user;
+}
+
+/** Today in the operator's time zone, wherever the browser is. */
+export function useBusinessDate(): string {
+  return toBusinessDate(new Date(), useStaffUser().timeZone);
 }

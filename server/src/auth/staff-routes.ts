@@ -15,7 +15,7 @@ export function registerStaffSessionRoutes(app: FastifyInstance, dependencies: D
 
   async function openSession(reply: FastifyReply, user: User): Promise<StaffUser> {
     setStaffCookie(reply, settings, await createStaffSession(dependencies, user.id));
-    return getStaffUser(db, user.id);
+    return getStaffUser(dependencies, user.id);
   }
 
   registerRoute(app, staffAuthApi.verifyCode, async ({ body, request, reply }) => {
@@ -28,7 +28,9 @@ export function registerStaffSessionRoutes(app: FastifyInstance, dependencies: D
     return openSession(reply, await setPasswordByCode(dependencies, { ...body, realm: 'office' }));
   });
 
-  registerRoute(app, staffAuthApi.getCurrentUser, ({ actor }) => getStaffUser(db, actor.userId));
+  registerRoute(app, staffAuthApi.getCurrentUser, ({ actor }) =>
+    getStaffUser(dependencies, actor.userId),
+  );
 
   registerRoute(app, staffAuthApi.signOut, async ({ request, reply }) => {
     const token = readStaffCookie(request);

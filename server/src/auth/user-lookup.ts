@@ -1,5 +1,6 @@
 import { staffUserSchema, type StaffUser } from '@rumbu/contract/staff/auth';
 import type { Database } from '../database/connection';
+import type { Dependencies } from '../dependencies';
 import type { User } from '../users/create-user';
 import type { Realm } from './tables';
 
@@ -7,7 +8,10 @@ export function getUser(db: Database, userId: string): Promise<User> {
   return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
 }
 
-export async function getStaffUser(db: Database, userId: string): Promise<StaffUser> {
+export async function getStaffUser(
+  { db, settings }: Dependencies,
+  userId: string,
+): Promise<StaffUser> {
   const user = await db
     .selectFrom('users')
     .leftJoin('employers', 'employers.id', 'users.employerId')
@@ -15,7 +19,7 @@ export async function getStaffUser(db: Database, userId: string): Promise<StaffU
     .select('employers.name as employerName')
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
-  return staffUserSchema.parse(user);
+  return staffUserSchema.parse({ ...user, timeZone: settings.policy.timeZone });
 }
 
 export function findUserByEmail(
