@@ -16,8 +16,8 @@ export default function KycReviewScreen(): ReactNode {
         openDetail={openMemberKyc}
         prompt={{
           icon: 'user-check',
-          title: 'Choose a change',
-          message: "The member's whole KYC history appears here.",
+          title: 'KYC history',
+          message: "A member's whole history appears here when you tap a change.",
         }}
       />
     </Screen>

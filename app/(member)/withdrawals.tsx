@@ -40,7 +40,7 @@ export default function WithdrawalsScreen(): ReactNode {
         prompt={{
           icon: 'clock',
           title: 'Progress',
-          message: 'Choose a withdrawal to see where it is.',
+          message: 'The steps of a withdrawal appear here when you tap it.',
         }}
         renderDetail={(withdrawalId) => <WithdrawalPane withdrawalId={withdrawalId} />}
         renderList={({ selectedId, onSelect }) => (

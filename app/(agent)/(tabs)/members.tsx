@@ -32,8 +32,8 @@ export default function MembersScreen(): ReactNode {
         openDetail={openMember}
         prompt={{
           icon: 'user',
-          title: 'Choose a member',
-          message: 'Their pension and recent transactions appear here.',
+          title: 'Member details',
+          message: "A member's pension appears here when you tap their name.",
         }}
       />
     </Screen>

@@ -20,8 +20,8 @@ export default function QueueScreen(): ReactNode {
         openDetail={openQueueItem}
         prompt={{
           icon: 'file-text',
-          title: 'Choose an item',
-          message: 'Its receipt and its progress appear here.',
+          title: 'Receipt and progress',
+          message: "An item's details appear here when you tap it.",
         }}
       />
     </Screen>

@@ -21,7 +21,7 @@ export default function TransactionsScreen(): ReactNode {
         prompt={{
           icon: 'file-text',
           title: 'Receipt',
-          message: 'Choose a transaction to see and share its receipt.',
+          message: "A transaction's receipt appears here when you tap it.",
         }}
       />
     </Screen>

@@ -14,7 +14,7 @@ interface ListDetailProps {
   renderDetail: (id: string) => ReactNode;
   /** Opens the detail's own screen, on a phone. */
   openDetail: (id: string) => void;
-  /** Fills the detail pane until a row is chosen. */
+  /** Fills the detail pane until a row is chosen, also beside an empty list. */
   prompt: MessageViewProps;
 }
 

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   divider: { height: StyleSheet.hairlineWidth, opacity: 0.3 },
   details: { columnGap: SPACE[4] },
   detail: { minWidth: '45%', flexShrink: 1 },
-  narrowDetail: { minWidth: '25%' },
+  narrowDetail: { minWidth: '25%', flexGrow: 1 },
 });
