@@ -1,6 +1,7 @@
 import { authApi } from '@rumbu/contract/api/auth';
 import { expect } from 'vitest';
 import { createSampleUser } from '../../dev/factories/users';
+import { createSessionLookup } from '../../server/src/auth/session-lookup';
 import { test } from '../support/api-test';
 import {
   callSignedOut,
@@ -135,4 +136,16 @@ test("a member cannot revoke another member's device", async ({ stack }) => {
   await expect(callApi(authApi.revokeDevice, { params: { sessionId } })).rejects.toMatchObject({
     status: 404,
   });
+});
+
+test('tokens looked up together each find their own session', async ({ stack }) => {
+  const [first, second] = [await openMemberSession(stack), await openMemberSession(stack)];
+  const tokens = [second.accessToken, 'unknown', first.accessToken, second.accessToken];
+  const sessions = await Promise.all(tokens.map(createSessionLookup(stack.dependencies)));
+  expect(sessions.map((session) => session?.sessionId)).toEqual([
+    second.sessionId,
+    undefined,
+    first.sessionId,
+    second.sessionId,
+  ]);
 });
