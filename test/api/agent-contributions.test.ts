@@ -1,17 +1,28 @@
 import { randomUUID } from 'node:crypto';
 import { agentContributionsApi } from '@rumbu/contract/api/agent-contributions';
 import { idempotencyApi } from '@rumbu/contract/api/idempotency';
-import { expect, vi } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { buildAgentContribution, recordAgentContribution } from '../../dev/factories/agents';
 import { createMember, createSampleUser } from '../../dev/factories/users';
 import { recordContribution } from '../../server/src/agents/record-contribution';
+import { createAgentCreditPoster } from '../../server/src/ledger/agent-credit';
+import { getAccount } from '../../server/src/ledger/accounts';
 import { createAgentScenario } from '../support/agents';
 import { test } from '../support/api-test';
+import { collectOutcomes } from '../support/kyc';
 
 const endpoint = agentContributionsApi.recordContribution;
 
 function buildRequest(memberId, overrides = {}) {
   return { idempotencyKey: randomUUID(), body: buildAgentContribution(memberId, overrides) };
+}
+
+/** Starts `requests` in one turn of the event loop, so that they share a statement. */
+function recordTogether({ dependencies, db }, agent, requests) {
+  const postAgentCredit = createAgentCreditPoster(db);
+  return requests.map(({ idempotencyKey, body }) =>
+    recordContribution(dependencies, postAgentCredit, agent.id, idempotencyKey, body),
+  );
 }
 
 test('a recorded contribution is credited with its fee and reference', async ({ stack }) => {
@@ -31,15 +42,59 @@ test('a recorded contribution is credited with its fee and reference', async ({ 
   ]);
 });
 
-test('the normal case takes one statement and no transaction', async ({ stack }) => {
+test('concurrent contributions take one statement and no transaction', async ({ stack }) => {
   const { agent, member } = await createAgentScenario(stack);
   const connect = vi.spyOn(stack.dependencies.pool, 'connect');
   const startTransaction = vi.spyOn(stack.db, 'transaction');
-  const body = buildAgentContribution(member.id);
-  await recordContribution(stack.dependencies, agent.id, randomUUID(), body);
+  await Promise.all(
+    recordTogether(stack, agent, [buildRequest(member.id), buildRequest(member.id)]),
+  );
   const callCounts = [connect.mock.calls.length, startTransaction.mock.calls.length];
   vi.restoreAllMocks();
   expect(callCounts).toEqual([1, 0]);
+});
+
+describe('in a shared statement,', () => {
+  test('each member is credited their own amounts', async ({ stack }) => {
+    const { agent, member } = await createAgentScenario(stack);
+    const otherMember = await createMember(stack.dependencies, { agentId: agent.id });
+    const requests = [
+      buildRequest(member.id, { amount: '1000.00' }),
+      buildRequest(otherMember.id, { amount: '2000.00' }),
+      buildRequest(member.id, { amount: '4000.00' }),
+    ];
+    await Promise.all(recordTogether(stack, agent, requests));
+    expect((await getAccount(stack.db, member.accountId)).totalValue).toBe('5000.00');
+    expect((await getAccount(stack.db, otherMember.accountId)).totalValue).toBe('2000.00');
+  });
+
+  test('a repeated key posts once', async ({ stack }) => {
+    const { agent, member, listRecordedTransactions } = await createAgentScenario(stack);
+    const request = buildRequest(member.id);
+    const [first, second] = await Promise.all(recordTogether(stack, agent, [request, request]));
+    expect(second).toEqual(first);
+    expect(await listRecordedTransactions()).toHaveLength(1);
+  });
+
+  test('a used reference refuses only its own contribution', async ({ stack }) => {
+    const { agent, member, callApi } = await createAgentScenario(stack);
+    const { reference } = await recordAgentContribution(callApi, member.id);
+    const requests = [buildRequest(member.id), buildRequest(member.id, { reference })];
+    expect(await collectOutcomes(recordTogether(stack, agent, requests))).toEqual([
+      'ok',
+      'reference_used',
+    ]);
+  });
+
+  test("another agent's member is refused", async ({ stack }) => {
+    const { agent, member } = await createAgentScenario(stack);
+    const { member: otherMember } = await createAgentScenario(stack);
+    const requests = [buildRequest(member.id), buildRequest(otherMember.id)];
+    expect(await collectOutcomes(recordTogether(stack, agent, requests))).toEqual([
+      'not_found',
+      'ok',
+    ]);
+  });
 });
 
 test('the member is emailed once', async ({ stack }) => {

@@ -21,7 +21,7 @@ async function createHeldPayment(stack) {
 
 test('a payment is found by its reference, with the time it was recorded', async ({ stack }) => {
   const { member, callApi, callOffice } = await createAgentScenario(stack);
-  const recordedAt = '2026-12-24T09:30:00.000Z';
+  const recordedAt = '2026-12-24T09:30:00.123Z';
   const { receivedAt } = await recordAgentContribution(callApi, member.id, {
     reference: 'AG23456789AB',
     recordedAt,

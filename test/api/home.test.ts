@@ -7,6 +7,7 @@ import { startPayment } from '../../dev/factories/payments';
 import { publishTodaysPrice } from '../../dev/factories/pfas';
 import { createMember, createSampleUser } from '../../dev/factories/users';
 import { runInTransaction } from '../../server/src/dependencies';
+import { createHomeReader } from '../../server/src/home/summary';
 import { notifyUser } from '../../server/src/notifications/notify';
 import { test } from '../support/api-test';
 
@@ -90,4 +91,15 @@ test("the account list holds the member's own account, then their child's", asyn
     { id: member.accountId, childName: null },
     { id: child.account.id, childName: 'Obi Okafor' },
   ]);
+});
+
+test('members whose requests share a statement each get their own Home', async ({ stack }) => {
+  const [first, second] = [
+    await createMember(stack.dependencies),
+    await createMember(stack.dependencies),
+  ];
+  const members = [second, first, second];
+  const readHome = createHomeReader(stack.dependencies);
+  const homes = await Promise.all(members.map(({ id }) => readHome(id)));
+  expect(homes.map(({ account }) => account.id)).toEqual(members.map(({ accountId }) => accountId));
 });

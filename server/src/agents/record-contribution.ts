@@ -9,7 +9,7 @@ import type { Dependencies, TransactionScope } from '../dependencies';
 import { ConflictError, NotFoundError, RefusalError } from '../errors';
 import { hashRequest, runIdempotently, type IdempotentRequest } from '../idempotency/service';
 import { createId } from '../ids';
-import { insertAgentCredit } from '../ledger/agent-credit';
+import type { AgentCreditPoster } from '../ledger/agent-credit';
 import { createTransactionReference } from '../ledger/reference';
 import { notifyUser } from '../notifications/notify';
 import { buildCreditedNotice, buildHeldNotice } from './contribution-notices';
@@ -24,15 +24,16 @@ interface ContributionRequest extends IdempotentRequest {
 /** The normal case, in one statement. Returns null when it posted nothing. */
 async function postNewContribution(
   dependencies: Dependencies,
+  postAgentCredit: AgentCreditPoster,
   request: ContributionRequest,
 ): Promise<AgentContributionOutcome | null> {
-  const { db, clock, settings } = dependencies;
+  const { clock, settings } = dependencies;
   const { body } = request;
   if (!settings.policy.agentChannels.includes(body.channel)) return null;
-  const now = clock.now();
+  const receivedAt = clock.now().toISOString();
   const id = createId();
   const notice = buildCreditedNotice(body);
-  const [posted] = await insertAgentCredit(db, {
+  const posted = await postAgentCredit({
     memberId: body.memberId,
     reference: body.reference,
     type: body.type,
@@ -41,7 +42,7 @@ async function postNewContribution(
     agentId: request.userId,
     idempotencyKey: request.key,
     operation: request.operation,
-    requestHash: hashRequest(dependencies, request),
+    requestHash: hashRequest(dependencies, request).toString('hex'),
     contributionId: id,
     transactionId: createId(),
     transactionReference: createTransactionReference(),
@@ -49,17 +50,17 @@ async function postNewContribution(
     commission: settings.policy.contributionCommission,
     noticeTitle: notice.title,
     noticeBody: notice.body,
-    recordedAt: new Date(body.recordedAt),
-    now,
+    recordedAtSeconds: Date.parse(body.recordedAt) / 1000,
+    receivedAt,
   }).catch((error: unknown) => {
-    if (isUniqueViolation(error, 'agent_contributions_reference_key')) return [];
-    throw error;
+    if (!isUniqueViolation(error, 'agent_contributions_reference_key')) throw error;
+    return undefined;
   });
   if (!posted) return null;
   if (posted.isEnrolmentCommissionPending) {
     await awardEnrolmentCommissions(dependencies, body.memberId);
   }
-  return { id, status: 'credited', declineReason: null, receivedAt: now.toISOString() };
+  return { id, status: 'credited', declineReason: null, receivedAt };
 }
 
 /** Throws a `NotFoundError` when the member has never been assigned to the agent. */
@@ -121,12 +122,13 @@ async function holdOrCreditContribution(
 
 export async function recordContribution(
   dependencies: Dependencies,
+  postAgentCredit: AgentCreditPoster,
   agentId: string,
   key: string,
   body: AgentContributionRequest,
 ): Promise<AgentContributionOutcome> {
   const request = { userId: agentId, key, operation: 'agentContribution', body };
-  const outcome = await postNewContribution(dependencies, request);
+  const outcome = await postNewContribution(dependencies, postAgentCredit, request);
   if (outcome) return outcome;
   const { recordId } = await runIdempotently(dependencies, request, (scope, id) =>
     holdOrCreditContribution(scope, request, id),

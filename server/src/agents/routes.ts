@@ -5,6 +5,7 @@ import { commissionsApi } from '@rumbu/contract/api/commissions';
 import type { FastifyInstance } from 'fastify';
 import { runInTransaction, type Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
+import { createAgentCreditPoster } from '../ledger/agent-credit';
 import { getKycOverview } from '../kyc/overview';
 import { getVisibleMember } from '../users/visibility';
 import { getCommissionTotals, listCommissions } from './commissions';
@@ -25,8 +26,9 @@ export function registerAgentMoneyRoutes(app: FastifyInstance, dependencies: Dep
     getDashboard(dependencies, actor.userId),
   );
 
+  const postAgentCredit = createAgentCreditPoster(dependencies.db);
   registerRoute(app, agentContributionsApi.recordContribution, ({ actor, idempotencyKey, body }) =>
-    recordContribution(dependencies, actor.userId, idempotencyKey, body),
+    recordContribution(dependencies, postAgentCredit, actor.userId, idempotencyKey, body),
   );
 
   registerRoute(app, agentContributionsApi.getOutcome, ({ actor, params }) =>

@@ -1,4 +1,4 @@
-import DataLoader from 'dataloader';
+import { batchCalls } from '../database/batch';
 import { definePreparedStatement } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import type { Actor } from './actor';
@@ -25,19 +25,11 @@ const selectActiveSessions = definePreparedStatement<
      and users.status = 'active'`,
 );
 
-/**
- * Requests that arrive in one turn of the event loop share one query. Nothing is cached, so a
- * session that has ended is refused at once.
- */
 export function createSessionLookup({ db, clock }: Dependencies): SessionLookup {
-  const loader = new DataLoader(
-    async (accessTokens: readonly string[]) => {
-      const tokenHashes = accessTokens.map(hashToken);
-      const rows = await selectActiveSessions(db, { tokenHashes, now: clock.now() });
-      const sessions = new Map(rows.map(({ tokenIndex, ...session }) => [tokenIndex, session]));
-      return accessTokens.map((_token, tokenIndex) => sessions.get(tokenIndex));
-    },
-    { cache: false, batchScheduleFn: setImmediate },
-  );
-  return (accessToken) => loader.load(accessToken);
+  return batchCalls(async (accessTokens) => {
+    const tokenHashes = accessTokens.map(hashToken);
+    const rows = await selectActiveSessions(db, { tokenHashes, now: clock.now() });
+    const sessions = new Map(rows.map(({ tokenIndex, ...session }) => [tokenIndex, session]));
+    return accessTokens.map((_token, tokenIndex) => sessions.get(tokenIndex));
+  });
 }

@@ -5,10 +5,11 @@ import { getToday } from '../clock';
 import type { Dependencies } from '../dependencies';
 import { registerRoute } from '../http/route';
 import { listOpenAccounts } from './accounts';
-import { getHome } from './summary';
+import { createHomeReader } from './summary';
 
 export function registerHomeRoutes(app: FastifyInstance, dependencies: Dependencies): void {
-  registerRoute(app, homeApi.getHome, ({ actor }) => getHome(dependencies, actor.userId));
+  const getHome = createHomeReader(dependencies);
+  registerRoute(app, homeApi.getHome, ({ actor }) => getHome(actor.userId));
 
   registerRoute(app, accountsApi.listAccounts, async ({ actor }) => ({
     accounts: await listOpenAccounts(dependencies.db, actor.userId),

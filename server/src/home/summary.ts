@@ -1,5 +1,6 @@
 import type { Home } from '@rumbu/contract/api/home';
 import { getToday } from '../clock';
+import { batchCalls } from '../database/batch';
 import { definePreparedStatement } from '../database/prepared';
 import type { Dependencies } from '../dependencies';
 import { NotFoundError } from '../errors';
@@ -10,15 +11,16 @@ import { getPensionerSummary } from '../withdrawals/pensioner-summary';
 
 const CHART_MONTH_COUNT = 6;
 
-type HomeRow = { home: Home; isRetired: boolean };
+type HomeRow = { memberId: string; home: Home; isRetired: boolean };
 
 // One JSON column is cheaper to read than ten. Amounts are text, because a JSON number is a float.
+// The last subquery hides the array's length. Otherwise PostgreSQL plans again for each short array.
 const selectHome = definePreparedStatement<
-  { memberId: string; today: string; timeZone: string },
+  { memberIds: readonly string[]; today: string; timeZone: string },
   HomeRow
 >(
   'select_home',
-  `select users.retired_at is not null as is_retired, json_build_object(
+  `select users.id as member_id, users.retired_at is not null as is_retired, json_build_object(
      'kycStatus', users.kyc_status,
      'bankAccountStatus', coalesce(
        (select status from bank_accounts where user_id = users.id and replaced_at is null), 'none'
@@ -49,16 +51,23 @@ const selectHome = definePreparedStatement<
    ) as home
    from users
    left join account_values as account on account.owner_user_id = users.id and account.child_id is null
-   where users.id = $memberId`,
+   where users.id = any ((select $memberIds::uuid[])::uuid[])`,
 );
 
-export async function getHome(dependencies: Dependencies, memberId: string): Promise<Home> {
-  const [row] = await selectHome(dependencies.db, {
-    memberId,
-    today: getToday(dependencies),
-    timeZone: dependencies.settings.policy.timeZone,
+export function createHomeReader(dependencies: Dependencies): (memberId: string) => Promise<Home> {
+  const findHomeRow = batchCalls(async (memberIds: readonly string[]) => {
+    const rows = await selectHome(dependencies.db, {
+      memberIds,
+      today: getToday(dependencies),
+      timeZone: dependencies.settings.policy.timeZone,
+    });
+    const rowsById = new Map(rows.map((row) => [row.memberId, row]));
+    return memberIds.map((memberId) => rowsById.get(memberId));
   });
-  if (!row) throw new NotFoundError('member');
-  if (!row.isRetired) return row.home;
-  return { ...row.home, pensionerSummary: await getPensionerSummary(dependencies, memberId) };
+  return async (memberId) => {
+    const row = await findHomeRow(memberId);
+    if (!row) throw new NotFoundError('member');
+    if (!row.isRetired) return row.home;
+    return { ...row.home, pensionerSummary: await getPensionerSummary(dependencies, memberId) };
+  };
 }

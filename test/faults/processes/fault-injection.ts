@@ -15,7 +15,7 @@ const NODE_FAULT_WEIGHTS = { CutAfterCommit: 54, ConnectionsCut: 3, Kill: 1, Kil
 
 /** COMMIT itself, and the prepared statements that post money in a transaction of their own. */
 const COMMITTING_STATEMENTS = {
-  api: ['commit\0', 'credit_payment', 'insert_agent_credit'],
+  api: ['commit\0', 'credit_payment', 'insert_agent_credits'],
   worker: ['commit\0', 'credit_payment'],
 };
 
