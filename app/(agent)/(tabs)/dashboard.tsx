@@ -25,7 +25,11 @@ export default function DashboardScreen(): ReactNode {
             <Shortcuts shortcuts={SHORTCUTS} />
           </>
         }
-        end={query.recentActivity && <RecentActivity activities={query.recentActivity} />}
+        end={
+          (query.recentActivity ?? query.savedAt) && (
+            <RecentActivity activities={query.recentActivity} />
+          )
+        }
       />
     </GreetingScreen>
   );

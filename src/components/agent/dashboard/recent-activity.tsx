@@ -35,18 +35,27 @@ function ActivityRow({ activity }: { activity: AgentActivity }): ReactNode {
   );
 }
 
-export function RecentActivity({ activities }: { activities: AgentActivity[] }): ReactNode {
+/** `activities` is undefined when the server could not be reached. */
+export function RecentActivity({ activities }: { activities?: AgentActivity[] }): ReactNode {
   return (
     <Section title="Recent activity" variant="section">
       <Card variant="rows">
-        {activities.length === 0 && (
+        {!activities && (
+          <MessageView
+            icon="wifi-off"
+            tone="neutral"
+            title="Activity needs a connection"
+            message="The day sheet lists what you recorded on this phone."
+          />
+        )}
+        {activities?.length === 0 && (
           <MessageView
             icon="activity"
             title="No activity yet"
             message="Add a member or record a contribution to get started."
           />
         )}
-        {activities.map((activity) => (
+        {activities?.map((activity) => (
           <ActivityRow key={activity.id} activity={activity} />
         ))}
       </Card>

@@ -4,6 +4,7 @@ import type { ListSelection } from '@/components/common/list-detail';
 import { RowList } from '@/components/common/row-list';
 import { ChipGroup, MessageView, type Option } from '@/components/ui';
 import { SPACE } from '@/constants/tokens';
+import { usePalette } from '@/contexts/appearance';
 import { useQueueItems } from '@/hooks/use-agent-data';
 import { SENT_RETENTION_DAYS } from '@/offline/agent/queue';
 import { compareBySequence, type QueueItem } from '@/offline/agent/queue-items';
@@ -41,12 +42,13 @@ function arrangeItems(items: readonly QueueItem[], filter: QueueFilter): QueueIt
 }
 
 const QueueEntry = memo(function QueueEntry(props: ItemRowProps): ReactNode {
-  const { item } = props;
+  const { item, isSelected } = props;
+  const backgroundColor = usePalette().tones.primary.tint;
   return (
     <>
       <ItemRow {...props} />
       {(item.state === 'draft' || item.state === 'failed') && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, isSelected && { backgroundColor }]}>
           <ItemActions item={item} />
         </View>
       )}
