@@ -11,7 +11,7 @@ import { clearStaffCookie, readStaffCookie, setStaffCookie } from './staff-cooki
 import { getStaffUser } from './user-lookup';
 
 export function registerStaffSessionRoutes(app: FastifyInstance, dependencies: Dependencies): void {
-  const { db, settings } = dependencies;
+  const { settings } = dependencies;
 
   async function openSession(reply: FastifyReply, user: User): Promise<StaffUser> {
     setStaffCookie(reply, settings, await createStaffSession(dependencies, user.id));
