@@ -58,6 +58,7 @@
   font-weight: 800;
   font-variant-numeric: tabular-nums;
   letter-spacing: -0.3px;
+  overflow-wrap: anywhere;
 }
 
 .status-label {
@@ -69,6 +70,12 @@
   font-size: var(--font-small);
   font-weight: 600;
   white-space: nowrap;
+}
+
+@media (max-width: 360px) {
+  .status-label {
+    white-space: normal;
+  }
 }
 
 .icon-disc {
