@@ -45,3 +45,23 @@ test('discarding the form removes it from the Dashboard', async ({ page, stack }
   await page.waitForURL(/dashboard$/);
   await expect(page.getByText(BANNER_TEXT)).toHaveCount(0);
 });
+
+test("an uncached member's form stays open offline when its amount is cleared", async ({
+  page,
+  stack,
+}) => {
+  await signInAgent(page, stack);
+  await enterContribution(page, MEMBER, '5000');
+  stack.network.isAirplaneMode = true;
+  await restartApp(page);
+  await pressButton(page, 'Finish');
+  const amountField = page.getByRole('textbox', { name: 'Amount' });
+  await amountField.fill('');
+
+  const failedRefetch = page.waitForEvent('requestfailed');
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await failedRefetch;
+
+  await amountField.fill('6000');
+  await expect(amountField).toHaveValue('6,000');
+});

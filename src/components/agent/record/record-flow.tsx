@@ -24,9 +24,10 @@ function FormStep({ memberId, reference }: { memberId: string; reference: string
   const memberQuery = useMember(memberId);
   // Neither a member registered on this phone nor a draft's member needs the server's record.
   const registration = useQueueItem(memberId);
-  const fullName = registration
-    ? getItemName(registration)
-    : workspace.contributionDrafts.findDraft(memberId)?.memberName;
+  const draftName = workspace.contributionDrafts.findDraft(memberId)?.memberName;
+  // The stored draft loses its name while its amount is empty.
+  const [initialDraftName] = useState(draftName);
+  const fullName = registration ? getItemName(registration) : draftName || initialDraftName;
   const localMember = fullName
     ? { id: memberId, fullName, memberNumber: null, recentTransactions: [] }
     : undefined;
