@@ -31,11 +31,6 @@ export function Banner({ tone = 'info', title, message, action }: BannerProps): 
   );
 }
 
-/** A request that the server refused would be refused again. */
-export function isRetryable(error: unknown): boolean {
-  return !isRefusal(error);
-}
-
 /** Renders nothing without an error. */
 export function ErrorBanner({
   error,
@@ -45,7 +40,7 @@ export function ErrorBanner({
   onRetry?: () => unknown;
 }): ReactNode {
   if (!error) return null;
-  const canRetry = onRetry && isRetryable(error);
+  const canRetry = onRetry && !isRefusal(error);
   return (
     <Banner
       tone="danger"

@@ -1,7 +1,7 @@
-import { getErrorMessage } from '@rumbu/contract';
+import { getErrorMessage, isRefusal } from '@rumbu/contract';
 import type { ReactNode } from 'react';
 import { AlertCircle } from 'react-feather';
-import { ErrorBanner, isRetryable } from './banner';
+import { ErrorBanner } from './banner';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
 
@@ -28,7 +28,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
         icon={AlertCircle}
         tone="danger"
         title={getErrorMessage(error)}
-        action={isRetryable(error) && <Button label="Retry" onClick={refetch} />}
+        action={!isRefusal(error) && <Button label="Retry" onClick={refetch} />}
       />
     );
   }

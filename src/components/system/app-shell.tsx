@@ -1,6 +1,6 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ErrorBoundary } from 'react-error-boundary';
 import { LockGate } from '@/components/auth/lock-gate';
 import { AppFrame } from '@/components/common/app-frame';
 import { SessionProvider } from '@/contexts/session';
@@ -21,16 +21,11 @@ function AppGates({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-function CrashFallback({ error, resetErrorBoundary }: FallbackProps): ReactNode {
-  useEffect(() => SplashScreen.hide(), []);
-  return <CrashScreen error={error} retry={resetErrorBoundary} />;
-}
-
 /** Everything that Unlock needs. It does not use the router, so Unlock shows before that loads. */
 export function AppShell({ children }: PropsWithChildren): ReactNode {
   return (
     <AppFrame>
-      <ErrorBoundary FallbackComponent={CrashFallback}>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
         <SessionProvider>
           <AppGates>{children}</AppGates>
         </SessionProvider>

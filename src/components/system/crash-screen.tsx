@@ -1,21 +1,18 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
 import { reportCrash } from '@/config/crash-reports';
 import { clearServerData } from '@/config/query-client';
 import { BlockingScreen } from './blocking-screen';
 
-interface CrashScreenProps {
-  error: unknown;
-  /** Mounts the error boundary's children again. */
-  retry: () => unknown;
-}
-
-export function CrashScreen({ error, retry }: CrashScreenProps): ReactNode {
+export function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+  useEffect(() => SplashScreen.hide(), []);
   useEffect(() => reportCrash(error), [error]);
 
   function restartApp(): void {
     // A cached response may have caused the crash.
     clearServerData();
-    retry();
+    resetErrorBoundary();
   }
 
   return (
